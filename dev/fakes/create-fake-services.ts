@@ -1,0 +1,42 @@
+import { Fragment } from 'react';
+
+import { FakeAppLifecycle } from './fake-app-lifecycle';
+import { FakeAppearanceService } from './fake-appearance-service';
+import { FakeClock } from './fake-clock';
+import { FakeCrashReporter } from './fake-crash-reporter';
+import { FakeDialogService } from './fake-dialog-service';
+import { FakeFileSharingService } from './fake-file-sharing-service';
+import { FakeHapticsService } from './fake-haptics-service';
+import { FakeKeyValueStore } from './fake-key-value-store';
+import { FakeLocaleService } from './fake-locale-service';
+import type { Services } from '../../src/services/services';
+
+export interface FakeServices extends Services {
+  appearance: FakeAppearanceService;
+  clock: FakeClock;
+  crashReporter: FakeCrashReporter;
+  dialogs: FakeDialogService;
+  fileSharing: FakeFileSharingService;
+  haptics: FakeHapticsService;
+  keyValueStore: FakeKeyValueStore;
+  lifecycle: FakeAppLifecycle;
+  locale: FakeLocaleService;
+}
+
+/** Runs in plain Node. A caller that renders the app replaces the two components. */
+export function createFakeServices(): FakeServices {
+  const clock = new FakeClock();
+  return {
+    appearance: new FakeAppearanceService(),
+    clock,
+    crashReporter: new FakeCrashReporter(),
+    dialogs: new FakeDialogService(),
+    fileSharing: new FakeFileSharingService(),
+    haptics: new FakeHapticsService(),
+    keyValueStore: new FakeKeyValueStore(),
+    lifecycle: new FakeAppLifecycle(),
+    locale: new FakeLocaleService(),
+    DateTimePicker: () => null,
+    SafeAreaProvider: Fragment,
+  };
+}

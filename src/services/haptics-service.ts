@@ -1,0 +1,5 @@
+export type HapticEffect = 'selection' | 'success' | 'alert';
+
+export interface HapticsService {
+  playEffect: (effect: HapticEffect) => Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { Locale } from '../domain/locale/locale';
+
+export interface LocaleService {
+  getLocale: () => Locale;
+}

@@ -1,0 +1,108 @@
+import { computed, makeObservable } from 'mobx';
+
+import { DeviceStore } from './device-store';
+import { EntryActionsStore } from './entry-actions-store';
+import { EntrySheetStore } from './entry-sheet-store';
+import { FeedbackStore } from './feedback-store';
+import { HistoryStore } from './history-store';
+import { JournalStore } from './journal-store';
+import { NamedListStore, type ItemFields } from './named-list-store';
+import { PersistedValue } from './persisted-value';
+import { RecentEntriesStore } from './recent-entries-store';
+import { SettingsStore } from './settings-store';
+import { StorageStatusStore } from './storage-status-store';
+import type { FormatContext } from '../domain/entries/entry-text';
+import type { IntakePreset } from '../domain/intake/intake-preset';
+import type { Medication } from '../domain/medications/medication';
+import type { OnboardingState } from '../domain/settings/onboarding-state';
+import type { Symptom } from '../domain/symptoms/symptom';
+import type { Unsubscribe } from '../services/app-lifecycle';
+import type { Services } from '../services/services';
+import {
+  createMedicationRepository,
+  createOnboardingRepository,
+  createPresetRepository,
+  createSettingsRepository,
+  createSymptomRepository,
+} from '../storage/collection-repositories';
+import { EntryRepository } from '../storage/entry-repository';
+import { initializeSchemaVersion } from '../storage/schema-version';
+
+/** Composes the stores and forwards lifecycle events to them. Timers and listeners begin in `start`. */
+export class RootStore {
+  readonly storageStatus: StorageStatusStore;
+  readonly device: DeviceStore;
+  readonly feedback: FeedbackStore;
+  readonly onboarding: PersistedValue<OnboardingState>;
+  readonly settings: SettingsStore;
+  readonly symptoms: NamedListStore<ItemFields<Symptom>>;
+  readonly medications: NamedListStore<ItemFields<Medication>>;
+  readonly presets: NamedListStore<ItemFields<IntakePreset>>;
+  readonly journal: JournalStore;
+  readonly recentEntries: RecentEntriesStore;
+  readonly entryActions: EntryActionsStore;
+  readonly entrySheet: EntrySheetStore;
+  readonly history: HistoryStore;
+  private removeForegroundListener: Unsubscribe | undefined;
+
+  constructor(readonly services: Services) {
+    initializeSchemaVersion(services.keyValueStore);
+    makeObservable(this, { formatContext: computed });
+    this.storageStatus = new StorageStatusStore(services);
+    const { storage } = this.storageStatus;
+
+    this.device = new DeviceStore(services);
+    this.feedback = new FeedbackStore(services);
+    this.onboarding = new PersistedValue(createOnboardingRepository(storage));
+    this.settings = new SettingsStore(createSettingsRepository(storage), this.device);
+    this.symptoms = new NamedListStore<ItemFields<Symptom>>(
+      createSymptomRepository(storage),
+      this.device,
+    );
+    this.medications = new NamedListStore<ItemFields<Medication>>(
+      createMedicationRepository(storage),
+      this.device,
+    );
+    this.presets = new NamedListStore<ItemFields<IntakePreset>>(
+      createPresetRepository(storage),
+      this.device,
+    );
+    this.journal = new JournalStore(new EntryRepository(storage), services.crashReporter);
+    this.recentEntries = new RecentEntriesStore(this.journal, this.device);
+    this.entryActions = new EntryActionsStore(this);
+    this.entrySheet = new EntrySheetStore();
+    this.history = new HistoryStore(this);
+  }
+
+  get formatContext(): FormatContext {
+    const symptomNames = new Map(this.symptoms.value.map(({ id, name }) => [id, name]));
+    const medicationNames = new Map(this.medications.value.map(({ id, name }) => [id, name]));
+    return {
+      locale: this.device.locale,
+      fluidUnit: this.settings.value.fluidUnit,
+      saltUnit: this.settings.value.saltUnit,
+      getSymptomName: (symptomId) => symptomNames.get(symptomId) ?? 'Unnamed symptom',
+      getMedicationName: (medicationId) =>
+        medicationNames.get(medicationId) ?? 'Unnamed medication',
+    };
+  }
+
+  start(): void {
+    this.removeForegroundListener = this.services.lifecycle.addForegroundListener(() =>
+      this.handleForeground(),
+    );
+    this.handleForeground();
+  }
+
+  dispose(): void {
+    this.removeForegroundListener?.();
+    this.device.dispose();
+    this.feedback.hideToast();
+    this.storageStatus.storage.close();
+  }
+
+  /** Runs at launch and on each return to the foreground. */
+  private handleForeground(): void {
+    this.device.refreshState();
+  }
+}
