@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import type { ColorName } from './colors';
+import { Text } from './text';
+import type { TextVariant } from './typography';
+
+interface ValueTextProps {
+  value: string;
+  unit?: string;
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+/** A prominent number followed by a small unit. */
+export function ValueText({ value, unit, variant = 'value', color }: ValueTextProps): ReactNode {
+  return (
+    <Text variant={variant} color={color}>
+      {value}
+      {Boolean(unit) && (
+        // On Android a nested line height replaces the outer one and would clip the number.
+        <Text variant="caption" color="textSecondary" style={{ lineHeight: undefined }}>
+          {' '}
+          {unit}
+        </Text>
+      )}
+    </Text>
+  );
+}
