@@ -1,0 +1,73 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HistoryStatus } from './history-status';
+import { CorruptDataBanner } from '../../components/corrupt-data-banner';
+import { DayItemRow } from '../../components/day-item-row';
+import type { HistoryRow } from '../../domain/entries/history-rows';
+import { formatRelativeDate } from '../../domain/locale/format-date';
+import { useStores } from '../../stores/store-context';
+import { ListCardSegment } from '../../ui/list-card';
+import { SectionHeader } from '../../ui/section-header';
+import { spacing } from '../../ui/tokens';
+
+const HistoryListRow = observer(function HistoryListRow({ row }: { row: HistoryRow }): ReactNode {
+  const { today, locale } = useStores().device;
+  if (row.type === 'dayHeader') {
+    return (
+      <View style={styles.dayHeader}>
+        <SectionHeader
+          title={formatRelativeDate(row.date, today, locale)}
+          caption={row.totalsText}
+        />
+      </View>
+    );
+  }
+  return (
+    <ListCardSegment isFirst={row.isFirst} isLast={row.isLast}>
+      <DayItemRow item={row.item} />
+    </ListCardSegment>
+  );
+});
+
+function renderRow({ item }: { item: HistoryRow }): ReactElement {
+  return <HistoryListRow row={item} />;
+}
+
+export const HistoryList = observer(function HistoryList(): ReactNode {
+  const { history } = useStores();
+  const { filter } = history;
+  const listRef = useRef<FlashListRef<HistoryRow>>(null);
+  const previousFilterRef = useRef(filter);
+
+  useEffect(() => {
+    if (previousFilterRef.current !== filter) listRef.current?.scrollToTop({ animated: false });
+    previousFilterRef.current = filter;
+  }, [filter]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={history.rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      onEndReached={() => void history.loadNextPage()}
+      onEndReachedThreshold={2}
+      // When enabled, a new entry is inserted above the viewport and is not visible.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<CorruptDataBanner />}
+      ListFooterComponent={<HistoryStatus />}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
+  dayHeader: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+});

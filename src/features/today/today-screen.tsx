@@ -1,0 +1,45 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+
+import { IntakeTotalCard } from './intake-total-card';
+import { QuickAddGrid } from './quick-add-grid';
+import { TodayEntries } from './today-entries';
+import { CorruptDataBanner } from '../../components/corrupt-data-banner';
+import { KIND_APPEARANCES, SALT_APPEARANCE } from '../../components/entry-appearance';
+import { formatDate } from '../../domain/locale/format-date';
+import { useStores } from '../../stores/store-context';
+import { Card } from '../../ui/card';
+import { Columns } from '../../ui/columns';
+import { TabScreen } from '../../ui/screen/tab-screen';
+import { spacing } from '../../ui/tokens';
+
+export const TodayScreen = observer(function TodayScreen(): ReactNode {
+  const { device, settings } = useStores();
+  const { fluidUnit, fluidTargetMl, saltUnit, sodiumTargetMg } = settings.value;
+  return (
+    <TabScreen
+      title="Today"
+      overline={formatDate(device.today, 'longWeekdayMonthDay', device.locale)}
+    >
+      <CorruptDataBanner />
+      <Columns gap={spacing.md}>
+        <IntakeTotalCard
+          quantity="fluidMl"
+          unit={fluidUnit}
+          targetAmount={fluidTargetMl}
+          {...KIND_APPEARANCES.intake}
+        />
+        <IntakeTotalCard
+          quantity="sodiumMg"
+          unit={saltUnit}
+          targetAmount={sodiumTargetMg}
+          {...SALT_APPEARANCE}
+        />
+      </Columns>
+      <Card>
+        <QuickAddGrid />
+      </Card>
+      <TodayEntries />
+    </TabScreen>
+  );
+});
