@@ -1,0 +1,29 @@
+import { useState, type ReactNode } from 'react';
+
+import { ClockSection } from './clock-section';
+import { DisplaySection } from './display-section';
+import { StorageSection } from './storage-section';
+import type { Preview } from '../preview/create-preview';
+
+export function DevPanel({ preview }: { preview: Preview }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const { services } = preview;
+  return (
+    <>
+      <aside aria-label="Dev panel" className={isOpen ? 'dev-panel is-open' : 'dev-panel'}>
+        <h1>Dev panel</h1>
+        <p>Controls the simulated phone. Reloading the page restarts the app.</p>
+        <StorageSection preview={preview} />
+        <ClockSection services={services} />
+        <DisplaySection services={services} />
+      </aside>
+      <button
+        className="dev-panel-toggle"
+        aria-expanded={isOpen}
+        onClick={() => setIsOpen(!isOpen)}
+      >
+        {isOpen ? 'Back to app' : 'Dev panel'}
+      </button>
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+
+import { ConfirmationDialog } from './confirmation-dialog';
+import { SystemDialog } from './system-dialog';
+import { useClockTime } from './use-clock-time';
+import { getLocalTime } from '../../src/domain/time/zoned-timestamp';
+import type { Clock } from '../../src/services/clock';
+import type { FakeServices } from '../fakes/create-fake-services';
+import { hasSystemBars } from '../preview/phone-display';
+
+function SystemBars({ clock }: { clock: Clock }): ReactNode {
+  return (
+    <div aria-hidden>
+      <div className="status-bar">{getLocalTime(useClockTime(clock))}</div>
+      <div className="home-indicator" />
+    </div>
+  );
+}
+
+/** Draws what the operating system would show above the app. */
+export const SystemLayer = observer(function SystemLayer({
+  services,
+}: {
+  services: FakeServices;
+}): ReactNode {
+  const { appearance, lifecycle } = services;
+  const { theme } = appearance.state.value;
+  return (
+    <div
+      className="system-layer"
+      style={{ colorScheme: theme === 'system' ? undefined : theme, color: 'var(--text)' }}
+    >
+      {hasSystemBars() && <SystemBars clock={services.clock} />}
+      <ConfirmationDialog dialogs={services.dialogs} />
+      {lifecycle.state.value.isSystemSettingsOpen && (
+        <SystemDialog
+          title="Phone settings"
+          buttons={[{ label: 'Back to the app', onClick: () => lifecycle.returnToForeground() }]}
+        >
+          A phone opens its settings here. In the preview, change permissions in the dev panel.
+        </SystemDialog>
+      )}
+    </div>
+  );
+});
