@@ -1,6 +1,21 @@
 import type { StandingTestEntry } from './standing-test-entry';
-import type { EntryText } from '../entries/entry-text';
+import { summarizeStandingTest } from './summarize-standing-test';
+import { joinTextParts, type EntryText } from '../entries/entry-text';
+import { formatSignedInteger } from '../locale/format-number';
 
 export function formatStandingTestEntry(entry: StandingTestEntry): EntryText {
-  return { title: 'Standing test', details: `${entry.baselineHeartRate} lying` };
+  const { peakHeartRate, isComplete } = summarizeStandingTest(entry);
+  const baselineText = `${entry.baselineHeartRate} lying`;
+  if (!peakHeartRate) {
+    return { title: 'Standing test', details: joinTextParts([baselineText, 'Incomplete']) };
+  }
+
+  const { change, value, minute } = peakHeartRate;
+  return {
+    title: `Standing test ${formatSignedInteger(change)} bpm`,
+    details: joinTextParts([
+      `${baselineText}, ${value} at ${minute} min`,
+      !isComplete && 'Incomplete',
+    ]),
+  };
 }
