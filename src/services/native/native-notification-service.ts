@@ -1,0 +1,149 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import type {
+  NotificationRequest,
+  NotificationResponse,
+  NotificationTrigger,
+} from '../../domain/notifications/notification';
+import type { LocalTime } from '../../domain/time/zoned-timestamp';
+import type { Unsubscribe } from '../app-lifecycle';
+import type { NotificationPermission, NotificationService } from '../notification-service';
+
+const CHANNEL_ID = 'reminders';
+const DOSE_CATEGORY_ID = 'dose';
+
+// iOS ignores the documented default of opensAppToForeground, and a terminated app receives only
+// the actions that open it.
+const DOSE_ACTIONS: Notifications.NotificationAction[] = [
+  { identifier: 'take', buttonTitle: 'Taken', options: { opensAppToForeground: true } },
+  { identifier: 'skip', buttonTitle: 'Skip', options: { opensAppToForeground: true } },
+];
+
+function toPermission({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+  // On Android 13+, `granted` stays true if notifications are disabled by other means than the
+  // runtime permission. A request then shows no prompt.
+  return canAskAgain && !granted ? 'requestable' : 'blocked';
+}
+
+function splitTime(time: LocalTime): { hour: number; minute: number } {
+  return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
+}
+
+function toTriggerInput(
+  trigger: NotificationTrigger,
+): Notifications.SchedulableNotificationTriggerInput {
+  const { DAILY, WEEKLY, DATE } = Notifications.SchedulableTriggerInputTypes;
+  switch (trigger.type) {
+    case 'daily':
+      return { type: DAILY, channelId: CHANNEL_ID, ...splitTime(trigger.time) };
+    case 'weekly':
+      return {
+        type: WEEKLY,
+        channelId: CHANNEL_ID,
+        // expo-notifications numbers weekdays 1-7; NotificationTrigger uses 0-6.
+        weekday: trigger.weekday + 1,
+        ...splitTime(trigger.time),
+      };
+    case 'date':
+      return { type: DATE, channelId: CHANNEL_ID, date: trigger.epochMs };
+  }
+}
+
+function toResponse({
+  actionIdentifier,
+  notification,
+}: Notifications.NotificationResponse): NotificationResponse {
+  return {
+    identifier: notification.request.identifier,
+    action: actionIdentifier === 'take' || actionIdentifier === 'skip' ? actionIdentifier : 'open',
+    deliveredAtMs: notification.date,
+  };
+}
+
+/** Sets no notification handler: the library's default one presents in the foreground too. */
+export class NativeNotificationService implements NotificationService {
+  private isConfigured = false;
+
+  async getPermission(): Promise<NotificationPermission> {
+    return toPermission(await Notifications.getPermissionsAsync());
+  }
+
+  async requestPermission(): Promise<NotificationPermission> {
+    // Android 13+ shows the prompt only after a channel exists.
+    await this.registerChannelAndCategory();
+    return toPermission(
+      await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
+    );
+  }
+
+  async hasExactAlarmPermission(): Promise<boolean> {
+    return (await Notifications.getExactAlarmPermissionsAsync()).granted;
+  }
+
+  async requestExactAlarmPermission(): Promise<void> {
+    await Notifications.requestExactAlarmPermissionsAsync();
+  }
+
+  async listScheduledIdentifiers(): Promise<string[]> {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    return requests.map((request) => request.identifier);
+  }
+
+  async scheduleNotification(request: NotificationRequest): Promise<void> {
+    await this.registerChannelAndCategory();
+    await Notifications.scheduleNotificationAsync({
+      identifier: request.identifier,
+      content: {
+        title: request.title,
+        body: request.body,
+        sound: true,
+        ...(request.hasDoseActions && { categoryIdentifier: DOSE_CATEGORY_ID }),
+      },
+      trigger: toTriggerInput(request.trigger),
+    });
+  }
+
+  cancelNotification(identifier: string): Promise<void> {
+    return Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+
+  dismissNotification(identifier: string): Promise<void> {
+    return Notifications.dismissNotificationAsync(identifier);
+  }
+
+  async clearAllNotifications(): Promise<void> {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  }
+
+  addResponseListener(listener: (response: NotificationResponse) => void): Unsubscribe {
+    function reportResponse(response: Notifications.NotificationResponse): void {
+      // The library retains the last response, which the next listener would receive again.
+      Notifications.clearLastNotificationResponse();
+      listener(toResponse(response));
+    }
+
+    const subscription = Notifications.addNotificationResponseReceivedListener(reportResponse);
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) reportResponse(launchResponse);
+    return () => subscription.remove();
+  }
+
+  private async registerChannelAndCategory(): Promise<void> {
+    if (this.isConfigured) return;
+    if (Platform.OS === 'android') {
+      await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+        name: 'Reminders',
+        importance: Notifications.AndroidImportance.HIGH,
+      });
+    }
+    await Notifications.setNotificationCategoryAsync(DOSE_CATEGORY_ID, DOSE_ACTIONS);
+    this.isConfigured = true;
+  }
+}
