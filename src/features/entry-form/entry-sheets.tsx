@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
+import { EpisodeForm } from './episode-form';
 import { ExerciseForm } from './exercise-form';
 import { ImportedEntryForm } from './imported-entry-form';
 import { IntakeForm } from './intake-form';
@@ -34,6 +35,8 @@ function EntryForm({ kind, entry, medicationId }: EntrySheetRequest): ReactNode 
       return <ExerciseForm entry={entry?.kind === kind ? entry : undefined} />;
     case 'mood':
       return <MoodForm entry={entry?.kind === kind ? entry : undefined} />;
+    case 'episode':
+      return <EpisodeForm entry={entry?.kind === kind ? entry : undefined} />;
     case 'note':
       return <NoteForm entry={entry?.kind === kind ? entry : undefined} />;
   }

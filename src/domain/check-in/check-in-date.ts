@@ -1,0 +1,27 @@
+import { getEarliestEntryDate } from '../entries/entry-time';
+import { formatDate } from '../locale/format-date';
+import type { Locale } from '../locale/locale';
+import { addDays, listDatesInRange, type LocalDate } from '../time/local-date';
+import { combineDateAndTime, getLocalDate, type ZonedTimestamp } from '../time/zoned-timestamp';
+
+const END_OF_DAY_TIME = '23:59';
+
+/** Returns the dates that accept a new check-in, newest first. */
+export function listCheckInDates(today: LocalDate): LocalDate[] {
+  return listDatesInRange({ startDate: getEarliestEntryDate(today), endDate: today }).reverse();
+}
+
+/** Returns `now` if it falls on `date`, otherwise the last minute of `date`. */
+export function resolveCheckInTime(
+  date: LocalDate,
+  now: ZonedTimestamp,
+  timeZone: string,
+): ZonedTimestamp {
+  return getLocalDate(now) === date ? now : combineDateAndTime(date, END_OF_DAY_TIME, timeZone);
+}
+
+export function formatCheckInQuestion(date: LocalDate, today: LocalDate, locale: Locale): string {
+  if (date === today) return 'How was today?';
+  if (date === addDays(today, -1)) return 'How was yesterday?';
+  return `How was ${formatDate(date, 'longWeekday', locale)}?`;
+}
