@@ -1,4 +1,6 @@
+import { createSampleCheckIns } from './sample-check-ins';
 import { simulateSampleDays, type SampleDay } from './sample-days';
+import { createSampleEpisodes } from './sample-episodes';
 import { createSampleJournalEntries } from './sample-journal-entries';
 import { ELECTROLYTE_DRINK, FLUDROCORTISONE, IBUPROFEN, MIDODRINE } from './sample-lists';
 import { SeededRandom } from './seeded-random';
@@ -12,7 +14,11 @@ const SAMPLE_SEED = 2027;
 
 function createDayEntries(day: SampleDay, random: SeededRandom): Entry[] {
   if (!day.isLogged) return [];
-  return [...createSampleJournalEntries(day, random)];
+  return [
+    ...createSampleJournalEntries(day, random),
+    ...createSampleCheckIns(day, random),
+    ...createSampleEpisodes(day, random),
+  ];
 }
 
 function writeSampleLists(stores: RootStore): void {
