@@ -1,5 +1,6 @@
 import { computed, makeObservable } from 'mobx';
 
+import { DeletedSamplesStore } from './deleted-samples-store';
 import { DeviceStore } from './device-store';
 import { EntryActionsStore } from './entry-actions-store';
 import { EntrySheetStore } from './entry-sheet-store';
@@ -10,6 +11,7 @@ import { NamedListStore, type ItemFields } from './named-list-store';
 import { PersistedValue } from './persisted-value';
 import { RecentEntriesStore } from './recent-entries-store';
 import { SettingsStore } from './settings-store';
+import { StepTotalsStore } from './step-totals-store';
 import { StorageStatusStore } from './storage-status-store';
 import type { FormatContext } from '../domain/entries/entry-text';
 import type { IntakePreset } from '../domain/intake/intake-preset';
@@ -26,7 +28,9 @@ import {
   createSymptomRepository,
 } from '../storage/collection-repositories';
 import { EntryRepository } from '../storage/entry-repository';
+import { createDeletedSampleRepository } from '../storage/health-repositories';
 import { initializeSchemaVersion } from '../storage/schema-version';
+import { StepTotalRepository } from '../storage/step-total-repository';
 
 /** Composes the stores and forwards lifecycle events to them. Timers and listeners begin in `start`. */
 export class RootStore {
@@ -39,6 +43,8 @@ export class RootStore {
   readonly medications: NamedListStore<ItemFields<Medication>>;
   readonly presets: NamedListStore<ItemFields<IntakePreset>>;
   readonly journal: JournalStore;
+  readonly stepTotals: StepTotalsStore;
+  readonly deletedSamples: DeletedSamplesStore;
   readonly recentEntries: RecentEntriesStore;
   readonly entryActions: EntryActionsStore;
   readonly entrySheet: EntrySheetStore;
@@ -68,6 +74,8 @@ export class RootStore {
       this.device,
     );
     this.journal = new JournalStore(new EntryRepository(storage), services.crashReporter);
+    this.stepTotals = new StepTotalsStore(new StepTotalRepository(storage));
+    this.deletedSamples = new DeletedSamplesStore(createDeletedSampleRepository(storage));
     this.recentEntries = new RecentEntriesStore(this.journal, this.device);
     this.entryActions = new EntryActionsStore(this);
     this.entrySheet = new EntrySheetStore();
