@@ -98,6 +98,16 @@ body #root,
   background: var(--surface);
   overflow-wrap: anywhere;
 }
+.shared-file {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 6px;
+  padding: 12px 0;
+  border-bottom: 1px solid var(--fill);
+}
+.shared-file span {
+  grid-column: span 2;
+}
 .system-dialog h2 {
   margin: 0 0 8px;
   font:

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
 import { ConfirmationDialog } from './confirmation-dialog';
+import { ShareSheet } from './share-sheet';
 import { SystemDialog } from './system-dialog';
 import { useClockTime } from './use-clock-time';
 import { getLocalTime } from '../../src/domain/time/zoned-timestamp';
@@ -32,6 +33,7 @@ export const SystemLayer = observer(function SystemLayer({
       style={{ colorScheme: theme === 'system' ? undefined : theme, color: 'var(--text)' }}
     >
       {hasSystemBars() && <SystemBars clock={services.clock} />}
+      <ShareSheet fileSharing={services.fileSharing} />
       <ConfirmationDialog dialogs={services.dialogs} />
       {lifecycle.state.value.isSystemSettingsOpen && (
         <SystemDialog

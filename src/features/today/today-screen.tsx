@@ -6,6 +6,7 @@ import { QuickAddGrid } from './quick-add-grid';
 import { TodayEntries } from './today-entries';
 import { CorruptDataBanner } from '../../components/corrupt-data-banner';
 import { KIND_APPEARANCES, SALT_APPEARANCE } from '../../components/entry-appearance';
+import { ReportButton } from '../../components/report-button';
 import { formatDate } from '../../domain/locale/format-date';
 import { useStores } from '../../stores/store-context';
 import { Card } from '../../ui/card';
@@ -19,6 +20,7 @@ export const TodayScreen = observer(function TodayScreen(): ReactNode {
   return (
     <TabScreen
       title="Today"
+      actions={<ReportButton />}
       overline={formatDate(device.today, 'longWeekdayMonthDay', device.locale)}
     >
       <CorruptDataBanner />
