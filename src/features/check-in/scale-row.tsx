@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { listScaleOptions, type CheckInScale } from '../../domain/check-in/check-in-scales';
+import type { Tone } from '../../ui/colors';
+import { FieldLabel } from '../../ui/fields/field-label';
+import { NumberGrid } from '../../ui/number-grid';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+
+interface ScaleRowProps {
+  title: string;
+  scale: CheckInScale;
+  tone?: Tone;
+  value: number | undefined;
+  /** Receives undefined when the selected option is pressed again. */
+  onChange: (value: number | undefined) => void;
+}
+
+export function ScaleRow({
+  title,
+  scale,
+  tone = 'accent',
+  value,
+  onChange,
+}: ScaleRowProps): ReactNode {
+  const [initialValue] = useState(value);
+  const hasValue = value !== undefined;
+  return (
+    <View style={styles.row}>
+      <FieldLabel
+        title={title}
+        accessory={
+          <Text
+            variant="caption"
+            weight={hasValue ? 'semibold' : 'regular'}
+            color={hasValue ? tone : 'textSecondary'}
+          >
+            {hasValue ? scale.getLabel(value) : scale.hint}
+          </Text>
+        }
+      />
+      <NumberGrid
+        label={title}
+        options={listScaleOptions(scale, [initialValue, value])}
+        value={value}
+        tone={tone}
+        getOptionLabel={(option) => `${scale.formatValue(option)}, ${title}`}
+        onSelect={(option) => onChange(option === value ? undefined : option)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs },
+});
