@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { ClockSection } from './clock-section';
+import { CrashReportingSection } from './crash-reporting-section';
 import { DisplaySection } from './display-section';
+import { StandingTestSection } from './standing-test-section';
 import { StorageSection } from './storage-section';
 import type { Preview } from '../preview/create-preview';
 
@@ -15,7 +17,9 @@ export function DevPanel({ preview }: { preview: Preview }): ReactNode {
         <p>Controls the simulated phone. Reloading the page restarts the app.</p>
         <StorageSection preview={preview} />
         <ClockSection services={services} />
+        <StandingTestSection services={services} />
         <DisplaySection services={services} />
+        <CrashReportingSection services={services} />
       </aside>
       <button
         className="dev-panel-toggle"

@@ -8,7 +8,9 @@ import { FakeDialogService } from './fake-dialog-service';
 import { FakeFileSharingService } from './fake-file-sharing-service';
 import { FakeHapticsService } from './fake-haptics-service';
 import { FakeKeyValueStore } from './fake-key-value-store';
+import { FakeKeepAwakeService } from './fake-keep-awake-service';
 import { FakeLocaleService } from './fake-locale-service';
+import { FakeSpeechService } from './fake-speech-service';
 import type { Services } from '../../src/services/services';
 
 export interface FakeServices extends Services {
@@ -18,9 +20,11 @@ export interface FakeServices extends Services {
   dialogs: FakeDialogService;
   fileSharing: FakeFileSharingService;
   haptics: FakeHapticsService;
+  keepAwake: FakeKeepAwakeService;
   keyValueStore: FakeKeyValueStore;
   lifecycle: FakeAppLifecycle;
   locale: FakeLocaleService;
+  speech: FakeSpeechService;
 }
 
 /** Runs in plain Node. A caller that renders the app replaces the two components. */
@@ -33,9 +37,11 @@ export function createFakeServices(): FakeServices {
     dialogs: new FakeDialogService(),
     fileSharing: new FakeFileSharingService(),
     haptics: new FakeHapticsService(),
+    keepAwake: new FakeKeepAwakeService(),
     keyValueStore: new FakeKeyValueStore(),
     lifecycle: new FakeAppLifecycle(),
     locale: new FakeLocaleService(),
+    speech: new FakeSpeechService(),
     DateTimePicker: () => null,
     SafeAreaProvider: Fragment,
   };

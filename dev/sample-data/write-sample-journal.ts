@@ -3,6 +3,7 @@ import { simulateSampleDays, type SampleDay } from './sample-days';
 import { createSampleEpisodes } from './sample-episodes';
 import { createSampleJournalEntries } from './sample-journal-entries';
 import { ELECTROLYTE_DRINK, FLUDROCORTISONE, IBUPROFEN, MIDODRINE } from './sample-lists';
+import { createSampleStandingTests } from './sample-standing-tests';
 import { SeededRandom } from './seeded-random';
 import type { Entry } from '../../src/domain/entries/entry';
 import { RootStore } from '../../src/stores/root-store';
@@ -16,6 +17,7 @@ function createDayEntries(day: SampleDay, random: SeededRandom): Entry[] {
   if (!day.isLogged) return [];
   return [
     ...createSampleJournalEntries(day, random),
+    ...createSampleStandingTests(day, random),
     ...createSampleCheckIns(day, random),
     ...createSampleEpisodes(day, random),
   ];

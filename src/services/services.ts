@@ -9,7 +9,9 @@ import type { DialogService } from './dialog-service';
 import type { FileSharingService } from './file-sharing-service';
 import type { HapticsService } from './haptics-service';
 import type { KeyValueStore } from './key-value-store';
+import type { KeepAwakeService } from './keep-awake-service';
 import type { LocaleService } from './locale-service';
+import type { SpeechService } from './speech-service';
 
 /** Every device capability that the app uses. An entry point passes these to `registerApp`. */
 export interface Services {
@@ -19,9 +21,11 @@ export interface Services {
   dialogs: DialogService;
   fileSharing: FileSharingService;
   haptics: HapticsService;
+  keepAwake: KeepAwakeService;
   keyValueStore: KeyValueStore;
   lifecycle: AppLifecycle;
   locale: LocaleService;
+  speech: SpeechService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
 }

@@ -1,6 +1,8 @@
+import Constants from 'expo-constants';
 import { Fragment } from 'react';
 
 import type { Services } from '../services';
+import { createCrashReporter } from './create-crash-reporter';
 import { MmkvKeyValueStore } from './mmkv-key-value-store';
 import { nativeAppLifecycle } from './native-app-lifecycle';
 import { nativeAppearanceService } from './native-appearance-service';
@@ -9,19 +11,23 @@ import { NativeDateTimePicker } from './native-date-time-picker';
 import { nativeDialogService } from './native-dialog-service';
 import { nativeFileSharingService } from './native-file-sharing-service';
 import { nativeHapticsService } from './native-haptics-service';
+import { nativeKeepAwakeService } from './native-keep-awake-service';
 import { nativeLocaleService } from './native-locale-service';
+import { nativeSpeechService } from './native-speech-service';
 
 export function createNativeServices(): Services {
   return {
     appearance: nativeAppearanceService,
     clock: nativeClock,
-    crashReporter: { recordError: () => undefined },
+    crashReporter: createCrashReporter(Constants.expoConfig?.extra?.hasFirebase === true),
     dialogs: nativeDialogService,
     fileSharing: nativeFileSharingService,
     haptics: nativeHapticsService,
+    keepAwake: nativeKeepAwakeService,
     keyValueStore: new MmkvKeyValueStore(),
     lifecycle: nativeAppLifecycle,
     locale: nativeLocaleService,
+    speech: nativeSpeechService,
     DateTimePicker: NativeDateTimePicker,
     // On a phone, expo-router already provides the device's insets.
     SafeAreaProvider: Fragment,
