@@ -10,6 +10,7 @@ import { FakeHapticsService } from './fake-haptics-service';
 import { FakeKeyValueStore } from './fake-key-value-store';
 import { FakeKeepAwakeService } from './fake-keep-awake-service';
 import { FakeLocaleService } from './fake-locale-service';
+import { FakeNotificationService } from './fake-notification-service';
 import { FakeSpeechService } from './fake-speech-service';
 import type { Services } from '../../src/services/services';
 
@@ -24,6 +25,7 @@ export interface FakeServices extends Services {
   keyValueStore: FakeKeyValueStore;
   lifecycle: FakeAppLifecycle;
   locale: FakeLocaleService;
+  notifications: FakeNotificationService;
   speech: FakeSpeechService;
 }
 
@@ -41,6 +43,7 @@ export function createFakeServices(): FakeServices {
     keyValueStore: new FakeKeyValueStore(),
     lifecycle: new FakeAppLifecycle(),
     locale: new FakeLocaleService(),
+    notifications: new FakeNotificationService(clock),
     speech: new FakeSpeechService(),
     DateTimePicker: () => null,
     SafeAreaProvider: Fragment,

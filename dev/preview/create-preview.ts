@@ -37,7 +37,9 @@ export async function createPreview(): Promise<Preview> {
   const fakes = createFakeServices();
   fakes.clock.setTimeZone(new Intl.DateTimeFormat().resolvedOptions().timeZone);
   persistFakeState('clock', fakes.clock.state);
+  persistFakeState('crashReporter', fakes.crashReporter.state);
   persistFakeState('locale', fakes.locale.state);
+  persistFakeState('notifications', fakes.notifications.state);
 
   const launchRequest = new FakeState<LaunchRequest>({ isResetPending: false });
   persistFakeState('launchRequest', launchRequest);

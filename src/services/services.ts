@@ -11,6 +11,7 @@ import type { HapticsService } from './haptics-service';
 import type { KeyValueStore } from './key-value-store';
 import type { KeepAwakeService } from './keep-awake-service';
 import type { LocaleService } from './locale-service';
+import type { NotificationService } from './notification-service';
 import type { SpeechService } from './speech-service';
 
 /** Every device capability that the app uses. An entry point passes these to `registerApp`. */
@@ -25,6 +26,7 @@ export interface Services {
   keyValueStore: KeyValueStore;
   lifecycle: AppLifecycle;
   locale: LocaleService;
+  notifications: NotificationService;
   speech: SpeechService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;

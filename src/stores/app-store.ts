@@ -31,8 +31,19 @@ export class AppStore {
 
   /** Erases the journal last, so that after a failure the user can still repeat the operation. */
   async eraseAllData(): Promise<void> {
-    this.services.fileSharing.deleteExportedFiles();
-    this.services.keyValueStore.eraseAll();
+    await this.services.crashReporter.setCollectionEnabled(false);
+    const scheduler =
+      this.state.status === 'ready' ? this.state.stores.reminderScheduler : undefined;
+    await scheduler?.suspendScheduling();
+    try {
+      await this.services.notifications.clearAllNotifications();
+      this.services.fileSharing.deleteExportedFiles();
+      this.services.keyValueStore.eraseAll();
+    } catch (error) {
+      // The reminders are still stored, so their notifications are required again.
+      await scheduler?.resumeScheduling();
+      throw error;
+    }
     this.startStores();
     if (this.state.status === 'ready') this.state.stores.feedback.showSuccess('All data erased');
   }

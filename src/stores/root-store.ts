@@ -10,6 +10,8 @@ import { JournalStore } from './journal-store';
 import { NamedListStore, type ItemFields } from './named-list-store';
 import { PersistedValue } from './persisted-value';
 import { RecentEntriesStore } from './recent-entries-store';
+import { ReminderSchedulerStore } from './reminder-scheduler-store';
+import { ReminderStore } from './reminder-store';
 import { SettingsStore } from './settings-store';
 import { StepTotalsStore } from './step-totals-store';
 import { StorageStatusStore } from './storage-status-store';
@@ -49,6 +51,8 @@ export class RootStore {
   readonly entryActions: EntryActionsStore;
   readonly entrySheet: EntrySheetStore;
   readonly history: HistoryStore;
+  readonly reminders: ReminderStore;
+  readonly reminderScheduler: ReminderSchedulerStore;
   private removeForegroundListener: Unsubscribe | undefined;
 
   constructor(readonly services: Services) {
@@ -80,6 +84,8 @@ export class RootStore {
     this.entryActions = new EntryActionsStore(this);
     this.entrySheet = new EntrySheetStore();
     this.history = new HistoryStore(this);
+    this.reminders = new ReminderStore(this);
+    this.reminderScheduler = new ReminderSchedulerStore(this);
   }
 
   get formatContext(): FormatContext {
@@ -105,6 +111,7 @@ export class RootStore {
   dispose(): void {
     this.removeForegroundListener?.();
     this.device.dispose();
+    void this.reminderScheduler.suspendScheduling();
     this.feedback.hideToast();
     this.storageStatus.storage.close();
   }
@@ -112,5 +119,6 @@ export class RootStore {
   /** Runs at launch and on each return to the foreground. */
   private handleForeground(): void {
     this.device.refreshState();
+    void this.reminderScheduler.reconcileNotifications();
   }
 }

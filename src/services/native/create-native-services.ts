@@ -13,6 +13,7 @@ import { nativeFileSharingService } from './native-file-sharing-service';
 import { nativeHapticsService } from './native-haptics-service';
 import { nativeKeepAwakeService } from './native-keep-awake-service';
 import { nativeLocaleService } from './native-locale-service';
+import { NativeNotificationService } from './native-notification-service';
 import { nativeSpeechService } from './native-speech-service';
 
 export function createNativeServices(): Services {
@@ -27,6 +28,7 @@ export function createNativeServices(): Services {
     keyValueStore: new MmkvKeyValueStore(),
     lifecycle: nativeAppLifecycle,
     locale: nativeLocaleService,
+    notifications: new NativeNotificationService(),
     speech: nativeSpeechService,
     DateTimePicker: NativeDateTimePicker,
     // On a phone, expo-router already provides the device's insets.
