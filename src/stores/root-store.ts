@@ -6,6 +6,7 @@ import { EntryActionsStore } from './entry-actions-store';
 import { EntrySheetStore } from './entry-sheet-store';
 import { FeedbackStore } from './feedback-store';
 import { HistoryStore } from './history-store';
+import { InsightsStore } from './insights-store';
 import { JournalStore } from './journal-store';
 import { NamedListStore, type ItemFields } from './named-list-store';
 import { PersistedValue } from './persisted-value';
@@ -51,6 +52,7 @@ export class RootStore {
   readonly entryActions: EntryActionsStore;
   readonly entrySheet: EntrySheetStore;
   readonly history: HistoryStore;
+  readonly insights: InsightsStore;
   readonly reminders: ReminderStore;
   readonly reminderScheduler: ReminderSchedulerStore;
   private removeForegroundListener: Unsubscribe | undefined;
@@ -84,6 +86,7 @@ export class RootStore {
     this.entryActions = new EntryActionsStore(this);
     this.entrySheet = new EntrySheetStore();
     this.history = new HistoryStore(this);
+    this.insights = new InsightsStore(this);
     this.reminders = new ReminderStore(this);
     this.reminderScheduler = new ReminderSchedulerStore(this);
   }
