@@ -16,7 +16,10 @@ export const EntryCard = observer(function EntryCard({ entry }: { entry: Entry }
   const { formatContext } = useStores();
   const { openEntry } = useEntryNavigation();
   const { title, details } = formatEntry(entry, formatContext);
-  const timeText = formatTime(getLocalTime(entry.occurredAt), formatContext.locale);
+  const timeText =
+    entry.kind === 'dailyCheckIn'
+      ? 'All day'
+      : formatTime(getLocalTime(entry.occurredAt), formatContext.locale);
   return (
     <ListRow
       {...getEntryAppearance(entry)}

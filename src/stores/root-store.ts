@@ -1,6 +1,7 @@
 import { computed, makeObservable } from 'mobx';
 
 import { DeletedSamplesStore } from './deleted-samples-store';
+import { CheckInStore } from './check-in-store';
 import { DeviceStore } from './device-store';
 import { EntryActionsStore } from './entry-actions-store';
 import { EntrySheetStore } from './entry-sheet-store';
@@ -52,6 +53,7 @@ export class RootStore {
   readonly entryActions: EntryActionsStore;
   readonly entrySheet: EntrySheetStore;
   readonly history: HistoryStore;
+  readonly checkIns: CheckInStore;
   readonly insights: InsightsStore;
   readonly reminders: ReminderStore;
   readonly reminderScheduler: ReminderSchedulerStore;
@@ -86,6 +88,7 @@ export class RootStore {
     this.entryActions = new EntryActionsStore(this);
     this.entrySheet = new EntrySheetStore();
     this.history = new HistoryStore(this);
+    this.checkIns = new CheckInStore(this);
     this.insights = new InsightsStore(this);
     this.reminders = new ReminderStore(this);
     this.reminderScheduler = new ReminderSchedulerStore(this);

@@ -9,7 +9,7 @@ import { useTheme } from './theme';
 import { MIN_TARGET_SIZE, radius, spacing } from './tokens';
 import { Touchable } from './touchable';
 
-const MAX_COLUMN_COUNT = 6;
+const MAX_COLUMN_COUNT = 7;
 const CELL_INSET = 3;
 const CONTAINER_MARGIN = 4 * spacing.lg;
 

@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { CalendarButton } from './calendar-button';
 import { DateFilter } from './date-filter';
 import { KindFilter } from './kind-filter';
 import { SymptomFilter } from './symptom-filter';
@@ -29,11 +30,14 @@ export const HistoryHeader = observer(function HistoryHeader(): ReactNode {
         <TabHeader
           title="History"
           actions={
-            <IconButton
-              label={isSearchOpen ? 'Close search' : 'Search'}
-              icon={isSearchOpen ? X : Search}
-              onPress={toggleSearch}
-            />
+            <>
+              <IconButton
+                label={isSearchOpen ? 'Close search' : 'Search'}
+                icon={isSearchOpen ? X : Search}
+                onPress={toggleSearch}
+              />
+              <CalendarButton />
+            </>
           }
         />
         {isSearchOpen && (

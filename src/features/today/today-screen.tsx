@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
+import { CheckInAndEpisodeButtons } from './check-in-and-episode-buttons';
 import { IntakeTotalCard } from './intake-total-card';
 import { QuickAddGrid } from './quick-add-grid';
 import { TodayEntries } from './today-entries';
@@ -40,6 +41,7 @@ export const TodayScreen = observer(function TodayScreen(): ReactNode {
       </Columns>
       <Card>
         <QuickAddGrid />
+        <CheckInAndEpisodeButtons />
       </Card>
       <TodayEntries />
     </TabScreen>
