@@ -20,7 +20,7 @@ interface ScheduledNotification {
   triggerMs: number;
 }
 
-interface DeliveredNotification extends NotificationRequest {
+export interface DeliveredNotification extends NotificationRequest {
   deliveredAtMs: number;
 }
 
@@ -116,9 +116,12 @@ export class FakeNotificationService implements NotificationService {
       this.state.updateValue({ pendingResponse: undefined });
       listener(pendingResponse);
     }
-    return () => {
-      this.responseListener = undefined;
-    };
+    return () => this.removeResponseListener();
+  }
+
+  /** Makes the next response wait for a listener, as it does while the app is not running. */
+  removeResponseListener(): void {
+    this.responseListener = undefined;
   }
 
   setPermission(permission: NotificationPermission): void {
@@ -151,7 +154,10 @@ export class FakeNotificationService implements NotificationService {
     if (!notification) {
       throw new Error(`No delivered notification has title "${title}" and action "${action}"`);
     }
-    const { identifier, deliveredAtMs } = notification;
+    this.sendResponse(notification, action);
+  }
+
+  sendResponse({ identifier, deliveredAtMs }: DeliveredNotification, action: NotificationResponse['action']): void {
     if (action === 'open') void this.dismissNotification(identifier);
     const response = { identifier, action, deliveredAtMs };
     if (this.responseListener) this.responseListener(response);

@@ -68,6 +68,21 @@ export class ReminderSchedulerStore {
     await this.reconcileNotifications();
   }
 
+  /** The return to the foreground reads the changed permission. */
+  openSystemSettings(): void {
+    const { services, feedback } = this.root;
+    services.lifecycle
+      .openSystemSettings()
+      .catch((error: unknown) => feedback.showError(error, PERMISSION_FAILURE_MESSAGE));
+  }
+
+  dismissNotification(identifier: string): void {
+    const { notifications, crashReporter } = this.root.services;
+    notifications
+      .dismissNotification(identifier)
+      .catch((error: unknown) => crashReporter.recordError(error));
+  }
+
   /** Resolves when no reconciliation is in flight. None starts until `resumeScheduling`. */
   suspendScheduling(): Promise<void> {
     this.isSuspended = true;

@@ -25,6 +25,14 @@ function formatRequestIdentifier(reminderId: string, trigger: RepeatingTrigger):
   return [IDENTIFIER_PREFIX, reminderId, trigger.time, recurrence].join('/');
 }
 
+/** Returns the identifier of the request that fires on `weekday` at `time`. */
+export function getRequestIdentifier(reminder: Reminder, weekday: number, time: LocalTime): string {
+  return formatRequestIdentifier(
+    reminder.id,
+    isEveryDay(reminder.weekdays) ? { type: 'daily', time } : { type: 'weekly', weekday, time },
+  );
+}
+
 /** Returns undefined if the request does not belong to a reminder. */
 export function parseRequestIdentifier(
   identifier: string,

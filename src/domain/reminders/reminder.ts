@@ -33,6 +33,12 @@ export const reminderSchema = z.discriminatedUnion('kind', [
 export type Reminder = z.infer<typeof reminderSchema>;
 export type ReminderSchedule = Pick<Reminder, 'times' | 'weekdays'>;
 
+export const REMINDER_KINDS: readonly Reminder['kind'][] = ['medication', 'tracking'];
+export const REMINDER_KIND_LABELS: Record<Reminder['kind'], string> = {
+  medication: 'Medication',
+  tracking: 'Tracking',
+};
+
 export function getReminderMedicationId(reminder: Reminder): string | undefined {
   return reminder.kind === 'medication' ? reminder.medicationId : undefined;
 }

@@ -3,17 +3,22 @@ import type { ReactNode } from 'react';
 
 import { ArchiveButton, formatArchiveMessage } from './archive-button';
 import { ItemListScreen } from './item-list-screen';
+import { MedicationReminderButton } from './medication-reminder-button';
 import { KIND_APPEARANCES } from '../../components/entry-appearance';
 import { MedicationEditorSheet } from '../../components/medication-editor-sheet';
+import { formatCount } from '../../domain/locale/format-number';
 import type { Medication } from '../../domain/medications/medication';
 import { useStores } from '../../stores/store-context';
 
 export const MedicationsScreen = observer(function MedicationsScreen(): ReactNode {
-  const { medications } = useStores();
+  const { medications, reminders } = useStores();
 
   function setArchived(medication: Medication, isArchived: boolean): string {
     medications.saveItem({ ...medication, isArchived });
-    return formatArchiveMessage(medication.name, isArchived);
+    const message = formatArchiveMessage(medication.name, isArchived);
+    const disabledCount = isArchived ? reminders.disableMedicationReminders(medication.id) : 0;
+    if (disabledCount === 0) return message;
+    return `${message}. ${formatCount(disabledCount, 'reminder')} switched off.`;
   }
 
   return (
@@ -29,6 +34,7 @@ export const MedicationsScreen = observer(function MedicationsScreen(): ReactNod
       getSubtitle={(medication) => medication.dose}
       renderEditor={(medication, onClosed) => (
         <MedicationEditorSheet medication={medication} onClosed={onClosed}>
+          {medication?.isArchived === false && <MedicationReminderButton medicationId={medication.id} />}
           {medication && (
             <ArchiveButton
               item={medication}
