@@ -11,6 +11,8 @@ export interface EntrySheetRequest {
   entry?: SheetEntry;
   /** The medication to preselect in a new medication entry. */
   medicationId?: string;
+  /** The symptom to preselect in a new symptom entry. */
+  symptomId?: string;
 }
 
 interface OpenSheet {

@@ -17,6 +17,7 @@ import { ReminderStore } from './reminder-store';
 import { SettingsStore } from './settings-store';
 import { StepTotalsStore } from './step-totals-store';
 import { StorageStatusStore } from './storage-status-store';
+import { TrendsStore } from './trends-store';
 import type { FormatContext } from '../domain/entries/entry-text';
 import type { IntakePreset } from '../domain/intake/intake-preset';
 import type { Medication } from '../domain/medications/medication';
@@ -53,6 +54,7 @@ export class RootStore {
   readonly entryActions: EntryActionsStore;
   readonly entrySheet: EntrySheetStore;
   readonly history: HistoryStore;
+  readonly trends: TrendsStore;
   readonly checkIns: CheckInStore;
   readonly insights: InsightsStore;
   readonly reminders: ReminderStore;
@@ -88,6 +90,7 @@ export class RootStore {
     this.entryActions = new EntryActionsStore(this);
     this.entrySheet = new EntrySheetStore();
     this.history = new HistoryStore(this);
+    this.trends = new TrendsStore(this);
     this.checkIns = new CheckInStore(this);
     this.insights = new InsightsStore(this);
     this.reminders = new ReminderStore(this);

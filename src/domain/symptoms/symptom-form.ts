@@ -14,9 +14,10 @@ export interface SymptomFormValues {
 export function createSymptomFormValues(
   entry: SymptomEntry | undefined,
   locale: Locale,
+  initialSymptomId?: string,
 ): SymptomFormValues {
   return {
-    symptomId: entry?.symptomId,
+    symptomId: entry?.symptomId ?? initialSymptomId,
     severity: entry?.severity,
     triggerTags: entry?.triggerTags ?? [],
     durationMinutes: formatNumberField(entry?.durationMinutes, locale),

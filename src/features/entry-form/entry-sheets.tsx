@@ -15,11 +15,16 @@ import type { EntrySheetRequest } from '../../stores/entry-sheet-store';
 import { useStores } from '../../stores/store-context';
 import { Sheet } from '../../ui/sheet/sheet';
 
-function EntryForm({ kind, entry, medicationId }: EntrySheetRequest): ReactNode {
+function EntryForm({ kind, entry, medicationId, symptomId }: EntrySheetRequest): ReactNode {
   if (entry && hasReadOnlyMeasurements(entry)) return <ImportedEntryForm entry={entry} />;
   switch (kind) {
     case 'symptom':
-      return <SymptomForm entry={entry?.kind === kind ? entry : undefined} />;
+      return (
+        <SymptomForm
+          entry={entry?.kind === kind ? entry : undefined}
+          initialSymptomId={symptomId}
+        />
+      );
     case 'vitals':
       return <VitalsForm entry={entry?.kind === kind ? entry : undefined} />;
     case 'medication':

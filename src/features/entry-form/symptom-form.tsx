@@ -20,13 +20,15 @@ const SEVERITY_SCALE: RatingScale = { min: 0, max: MAX_SEVERITY, getLabel: getSe
 
 export const SymptomForm = observer(function SymptomForm({
   entry,
+  initialSymptomId,
 }: {
   entry?: SymptomEntry;
+  initialSymptomId?: string;
 }): ReactNode {
   const { locale } = useStores().device;
   const form = useEntryForm({
     entry,
-    initialValues: createSymptomFormValues(entry, locale),
+    initialValues: createSymptomFormValues(entry, locale, initialSymptomId),
     parseFields: parseSymptomForm,
   });
   const { values } = form;
