@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ClockSection } from './clock-section';
 import { CrashReportingSection } from './crash-reporting-section';
 import { DisplaySection } from './display-section';
+import { NotificationSection } from './notification-section';
 import { StandingTestSection } from './standing-test-section';
 import { StorageSection } from './storage-section';
 import type { Preview } from '../preview/create-preview';
@@ -17,6 +18,7 @@ export function DevPanel({ preview }: { preview: Preview }): ReactNode {
         <p>Controls the simulated phone. Reloading the page restarts the app.</p>
         <StorageSection preview={preview} />
         <ClockSection services={services} />
+        <NotificationSection services={services} />
         <StandingTestSection services={services} />
         <DisplaySection services={services} />
         <CrashReportingSection services={services} />

@@ -3,6 +3,7 @@ import { simulateSampleDays, type SampleDay } from './sample-days';
 import { createSampleEpisodes } from './sample-episodes';
 import { createSampleJournalEntries } from './sample-journal-entries';
 import { ELECTROLYTE_DRINK, FLUDROCORTISONE, IBUPROFEN, MIDODRINE } from './sample-lists';
+import { SAMPLE_REMINDERS } from './sample-reminders';
 import { createSampleStandingTests } from './sample-standing-tests';
 import { SeededRandom } from './seeded-random';
 import type { Entry } from '../../src/domain/entries/entry';
@@ -26,6 +27,7 @@ function createDayEntries(day: SampleDay, random: SeededRandom): Entry[] {
 function writeSampleLists(stores: RootStore): void {
   stores.settings.updateSettings({ fluidTargetMl: 3000, sodiumTargetMg: 5000 });
   stores.presets.saveItem(ELECTROLYTE_DRINK);
+  stores.reminders.setValue(SAMPLE_REMINDERS);
   for (const medication of [MIDODRINE, FLUDROCORTISONE, IBUPROFEN])
     stores.medications.saveItem(medication);
 }

@@ -2,6 +2,8 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
 import { ConfirmationDialog } from './confirmation-dialog';
+import { NotificationBanner } from './notification-banner';
+import { NotificationPrompt } from './notification-prompt';
 import { ShareSheet } from './share-sheet';
 import { SystemDialog } from './system-dialog';
 import { useClockTime } from './use-clock-time';
@@ -35,6 +37,8 @@ export const SystemLayer = observer(function SystemLayer({
       {hasSystemBars() && <SystemBars clock={services.clock} />}
       <ShareSheet fileSharing={services.fileSharing} />
       <ConfirmationDialog dialogs={services.dialogs} />
+      <NotificationPrompt notifications={services.notifications} />
+      <NotificationBanner notifications={services.notifications} />
       {lifecycle.state.value.isSystemSettingsOpen && (
         <SystemDialog
           title="Phone settings"

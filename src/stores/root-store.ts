@@ -3,6 +3,7 @@ import { computed, makeObservable } from 'mobx';
 import { DeletedSamplesStore } from './deleted-samples-store';
 import { CheckInStore } from './check-in-store';
 import { DeviceStore } from './device-store';
+import { DoseStore } from './dose-store';
 import { EntryActionsStore } from './entry-actions-store';
 import { EntrySheetStore } from './entry-sheet-store';
 import { FeedbackStore } from './feedback-store';
@@ -57,6 +58,7 @@ export class RootStore {
   readonly trends: TrendsStore;
   readonly checkIns: CheckInStore;
   readonly insights: InsightsStore;
+  readonly doses: DoseStore;
   readonly reminders: ReminderStore;
   readonly reminderScheduler: ReminderSchedulerStore;
   private removeForegroundListener: Unsubscribe | undefined;
@@ -93,6 +95,7 @@ export class RootStore {
     this.trends = new TrendsStore(this);
     this.checkIns = new CheckInStore(this);
     this.insights = new InsightsStore(this);
+    this.doses = new DoseStore(this);
     this.reminders = new ReminderStore(this);
     this.reminderScheduler = new ReminderSchedulerStore(this);
   }

@@ -1,9 +1,11 @@
 import { useRouter } from 'expo-router';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
+import { RemindersRow } from './reminders-row';
 import { KIND_APPEARANCES, PRESET_APPEARANCE } from '../../components/entry-appearance';
 import { themePreferenceSchema } from '../../domain/settings/settings';
 import { useStores } from '../../stores/store-context';
@@ -34,6 +36,7 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
           valueText={String(medications.activeItems.length)}
           onPress={() => router.navigate('/medications')}
         />
+        <RemindersRow />
         <ListRow
           {...KIND_APPEARANCES.intake}
           title="Targets and units"
@@ -56,6 +59,12 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
       />
       <SectionHeader title="Your data" />
       <ListCard>
+        <ListRow
+          icon={ShieldCheck}
+          tone="note"
+          title="Privacy"
+          onPress={() => router.navigate('/privacy')}
+        />
         <ListRow
           icon={Trash2}
           tone="danger"

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
 import { CheckInAndEpisodeButtons } from './check-in-and-episode-buttons';
+import { DueDoseCards } from './due-dose-cards';
 import { IntakeTotalCard } from './intake-total-card';
 import { QuickAddGrid } from './quick-add-grid';
 import { TodayEntries } from './today-entries';
@@ -39,6 +40,7 @@ export const TodayScreen = observer(function TodayScreen(): ReactNode {
           {...SALT_APPEARANCE}
         />
       </Columns>
+      <DueDoseCards />
       <Card>
         <QuickAddGrid />
         <CheckInAndEpisodeButtons />
