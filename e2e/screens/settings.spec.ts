@@ -13,6 +13,7 @@ defineScreenState('settings-preset-editor', { sampleDayCount: 7, path: '/presets
   app.pressButton(/^Electrolyte/),
 );
 defineScreenState('settings-targets', { sampleDayCount: 7, path: '/targets' });
+defineScreenState('settings-privacy', { sampleDayCount: 0, path: '/privacy' });
 defineScreenState('settings-notice', { sampleDayCount: 0, path: '/notice' });
 defineScreenState('settings-erase', { sampleDayCount: 0, path: '/erase' }, (app) =>
   app.pressButton('Erase everything'),

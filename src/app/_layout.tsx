@@ -15,10 +15,10 @@ const RootStack = observer(function RootStack(): ReactNode {
   return (
     <>
       <Stack screenOptions={screenOptions}>
-        <Stack.Protected guard={isComplete}>
+        <Stack.Protected guard={isComplete} redirectTo="onboarding">
           <Stack.Screen name="(journal)" />
         </Stack.Protected>
-        <Stack.Protected guard={!isComplete}>
+        <Stack.Protected guard={!isComplete} redirectTo="(journal)">
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </Stack>
