@@ -53,3 +53,10 @@ export function listAnnouncements() {
     .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
     .mock.calls.map(([message]) => message);
 }
+
+/** Accepts the notice, then declines health and notification access. */
+export async function completeOnboarding() {
+  await pressButton('I understand');
+  await pressButton('Not now');
+  await pressButton('Not now');
+}

@@ -7,8 +7,8 @@ import type { Locale } from '../locale/locale';
 export interface AmountsFormValues extends IntakeUnits {
   fluid: string;
   salt: string;
-  /** The stored amounts behind the initial text, which is rounded for display. */
-  initialAmounts: IntakeAmounts;
+  /** The stored or tapped amounts behind the text, which is rounded for display. */
+  exactAmounts: IntakeAmounts;
 }
 
 export function createAmountsFormValues(
@@ -21,18 +21,18 @@ export function createAmountsFormValues(
     salt: formatAmountField(sodiumMg, saltUnit, locale),
     fluidUnit,
     saltUnit,
-    initialAmounts: { fluidMl, sodiumMg },
+    exactAmounts: { fluidMl, sodiumMg },
   };
 }
 
-/** Unchanged text keeps `initialAmount`: 250 ml displays as 8.5 oz, which would parse to 251 ml. */
+/** Unchanged text keeps `exactAmount`: 250 ml displays as 8.5 oz, which would parse to 251 ml. */
 function parseEditedAmount(
   text: string,
   unit: AmountUnit,
-  initialAmount: number | undefined,
+  exactAmount: number | undefined,
   locale: Locale,
 ): FieldResult<number> {
-  if (text === formatAmountField(initialAmount, unit, locale)) return { value: initialAmount };
+  if (text === formatAmountField(exactAmount, unit, locale)) return { value: exactAmount };
   return parseAmountField(text, unit, locale);
 }
 
@@ -40,9 +40,9 @@ export function parseAmountFields(
   values: AmountsFormValues,
   locale: Locale,
 ): { amounts: IntakeAmounts; errors: ValidationErrors<AmountsFormValues> } {
-  const { initialAmounts } = values;
-  const fluid = parseEditedAmount(values.fluid, values.fluidUnit, initialAmounts.fluidMl, locale);
-  const salt = parseEditedAmount(values.salt, values.saltUnit, initialAmounts.sodiumMg, locale);
+  const { exactAmounts } = values;
+  const fluid = parseEditedAmount(values.fluid, values.fluidUnit, exactAmounts.fluidMl, locale);
+  const salt = parseEditedAmount(values.salt, values.saltUnit, exactAmounts.sodiumMg, locale);
   return {
     amounts: { fluidMl: fluid.value, sodiumMg: salt.value },
     errors: { fluid: fluid.error, salt: salt.error },
@@ -50,7 +50,7 @@ export function parseAmountFields(
 }
 
 /**
- * Converts a stored amount to the new unit. Text that the user typed stays as typed, because
+ * Converts an exact amount to the new unit. Text that the user typed stays as typed, because
  * selecting a unit after typing a number states the unit of that number.
  */
 export function changeUnits(
@@ -58,15 +58,26 @@ export function changeUnits(
   units: Partial<IntakeUnits>,
   locale: Locale,
 ): AmountsFormValues {
-  const previousValues = createAmountsFormValues(values.initialAmounts, values, locale);
-  const nextValues = createAmountsFormValues(
-    values.initialAmounts,
-    { ...values, ...units },
-    locale,
-  );
+  const previousValues = createAmountsFormValues(values.exactAmounts, values, locale);
+  const nextValues = createAmountsFormValues(values.exactAmounts, { ...values, ...units }, locale);
   return {
     ...nextValues,
     fluid: values.fluid === previousValues.fluid ? nextValues.fluid : values.fluid,
     salt: values.salt === previousValues.salt ? nextValues.salt : values.salt,
   };
+}
+
+/** Sets one field to a suggested base amount, or clears it, and leaves the other as it is. */
+export function selectAmount(
+  values: AmountsFormValues,
+  quantity: keyof IntakeAmounts,
+  amount: number | undefined,
+  locale: Locale,
+): Partial<AmountsFormValues> {
+  const { fluid, salt, exactAmounts } = createAmountsFormValues(
+    { ...values.exactAmounts, [quantity]: amount },
+    values,
+    locale,
+  );
+  return quantity === 'fluidMl' ? { fluid, exactAmounts } : { salt, exactAmounts };
 }

@@ -50,22 +50,8 @@ export const IntakeForm = observer(function IntakeForm({
       )}
       <AmountFields
         form={form}
-        fluidSuggestions={
-          <AmountSuggestions
-            quantity="fluidMl"
-            unit={values.fluidUnit}
-            text={values.fluid}
-            onChangeText={(fluid) => form.setFields({ fluid })}
-          />
-        }
-        saltSuggestions={
-          <AmountSuggestions
-            quantity="sodiumMg"
-            unit={values.saltUnit}
-            text={values.salt}
-            onChangeText={(salt) => form.setFields({ salt })}
-          />
-        }
+        fluidSuggestions={<AmountSuggestions quantity="fluidMl" form={form} />}
+        saltSuggestions={<AmountSuggestions quantity="sodiumMg" form={form} />}
       />
       <OptionalFields
         title={entry ? 'Name and note' : 'Save as preset, add note'}
