@@ -1,0 +1,137 @@
+import type { EntryCollector } from './entry-collector';
+import type { ImportFormat } from './import-format';
+import type { ImportRow } from './import-row';
+import { parseName } from './name-collector';
+import type { RatingScale } from './rating-scale';
+import { createUnsupportedRowError, SkippedRowError } from './skipped-rows';
+import type { RowTime } from './timestamp-reader';
+import { joinTextParts } from '../entries/entry-text';
+import { MAX_LEVEL } from '../check-in/check-in-entry';
+import { MAX_TRIGGER_LENGTH } from '../entries/trigger-tags';
+import { MAX_DOSE_LENGTH } from '../medications/medication';
+import { MAX_MOOD_RATING } from '../mood/mood-entry';
+import { MAX_SEVERITY } from '../symptoms/severity';
+
+const SEVERITY_SCALE: RatingScale = {
+  label: 'Severity',
+  min: 0,
+  max: 4,
+  targetMin: 0,
+  targetMax: MAX_SEVERITY,
+};
+const MOOD_SCALE: RatingScale = {
+  label: 'Mood',
+  min: 1,
+  max: 10,
+  targetMin: 1,
+  targetMax: MAX_MOOD_RATING,
+};
+const ENERGY_SCALE: RatingScale = { ...MOOD_SCALE, label: 'Energy', max: 5 };
+const SLEEP_SCALE: RatingScale = {
+  label: 'Sleep',
+  min: 1,
+  max: 5,
+  targetMin: 0,
+  targetMax: MAX_LEVEL,
+};
+
+const SLOT_MIDPOINTS = new Map([
+  ['pre', '03:00'],
+  ['am', '09:00'],
+  ['mid', '15:00'],
+  ['pm', '21:00'],
+  ['all day', '12:00'],
+]);
+const FACTOR_CATEGORY_PATTERN = /factor|^(?:lifestyle|active|social|work|weather)$/;
+const TRAILING_PARENTHESIS_PATTERN = /^(.+?)\s*\(([^()]*)\)$/;
+
+function parseSlotTime(row: ImportRow): RowTime {
+  return row.parseTime(SLOT_MIDPOINTS.get(row.getText('time').toLowerCase()));
+}
+
+/** Splits "Back (lower) pain (Moderate)" into "Back (lower) pain" and "Moderate". */
+function splitDetail(row: ImportRow): { name: string; suffix: string } {
+  const detail = row.getText('name');
+  const match = TRAILING_PARENTHESIS_PATTERN.exec(detail);
+  return { name: match?.[1] ?? detail, suffix: match?.[2]?.trim() ?? '' };
+}
+
+function parseDose(row: ImportRow, unit: string): string {
+  const amount = row.parseDecimal(row.getText('value'), 'Amount');
+  if (amount === 0) throw new SkippedRowError('Amount is 0');
+  // A unit such as "500 mg" is the strength of one tablet.
+  const dose = /^\d/.test(unit) ? `${amount} × ${unit}` : `${amount} ${unit}`.trim();
+  if (dose.length <= MAX_DOSE_LENGTH) return dose;
+  throw new SkippedRowError(`Dose is longer than ${MAX_DOSE_LENGTH} characters`, dose);
+}
+
+function readSymptomRow(row: ImportRow, collector: EntryCollector): void {
+  const time = parseSlotTime(row);
+  const severity = collector.readRating(row, SEVERITY_SCALE);
+  const symptomId = collector.symptoms.addName(splitDetail(row).name);
+  const note = row.getText('note');
+  collector.addEntry(time, { kind: 'symptom', symptomId, severity, triggerTags: [] }, note);
+}
+
+function readMedicationRow(row: ImportRow, collector: EntryCollector): void {
+  const time = parseSlotTime(row);
+  const { name, suffix } = splitDetail(row);
+  const dose = parseDose(row, suffix);
+  const medicationId = collector.medications.addName(name);
+  const note = row.getText('note');
+  collector.addEntry(time, { kind: 'medication', medicationId, dose, doseStatus: 'taken' }, note);
+}
+
+function readMoodRow(row: ImportRow, field: 'mood' | 'energy', collector: EntryCollector): void {
+  const time = parseSlotTime(row);
+  const rating = collector.readRating(row, field === 'mood' ? MOOD_SCALE : ENERGY_SCALE);
+  const ratings = { mood: undefined, energy: undefined, [field]: rating };
+  const note = joinTextParts([row.getText('name'), row.getText('note')]);
+  collector.addEntry(time, { kind: 'mood', ...ratings }, note);
+}
+
+function readSleepRow(row: ImportRow, collector: EntryCollector): void {
+  const checkIn = collector.getCheckIn(parseSlotTime(row));
+  checkIn.setLevel('sleepQuality', collector.readRating(row, SLEEP_SCALE));
+  checkIn.addNote(row.getText('note'));
+}
+
+function readFactorRow(row: ImportRow, collector: EntryCollector): void {
+  const checkIn = collector.getCheckIn(parseSlotTime(row));
+  const factorTexts = row.getText('name').split('|');
+  checkIn.addTriggers(factorTexts.map((text) => parseName(text, MAX_TRIGGER_LENGTH)));
+  checkIn.addNote(row.getText('note'));
+}
+
+function readBearableRow(row: ImportRow, collector: EntryCollector): void {
+  const category = row.getText('category').toLowerCase();
+  if (category === 'symptom') readSymptomRow(row, collector);
+  else if (category === 'meds/supplements') readMedicationRow(row, collector);
+  else if (category === 'mood' || category === 'energy') readMoodRow(row, category, collector);
+  else if (category === 'sleep quality') readSleepRow(row, collector);
+  else if (FACTOR_CATEGORY_PATTERN.test(category)) readFactorRow(row, collector);
+  else throw createUnsupportedRowError(row.getText('category'));
+}
+
+export const BEARABLE_FORMAT: ImportFormat = {
+  sourceName: 'Bearable',
+  columnAliases: [
+    ['date', ['dateformatted', 'date']],
+    ['spelledDate', ['date']],
+    ['weekday', ['weekday']],
+    ['time', ['timeofday']],
+    ['category', ['category']],
+    ['value', ['ratingamount']],
+    ['name', ['detail']],
+    ['note', ['notes']],
+  ],
+  requirements: [
+    { label: 'date', columns: ['date'] },
+    { label: 'category', columns: ['category'] },
+    { label: 'rating/amount', columns: ['value'] },
+    { label: 'detail', columns: ['name'] },
+  ],
+  conversionNote:
+    'A part of the day becomes its midpoint, and a row without a time is placed at noon. Sleep quality and factors go into that day’s check-in.',
+  readRow: readBearableRow,
+};

@@ -1,0 +1,33 @@
+import type { DateOrder, DateParser } from './date-parser';
+import { splitDateAndTime } from './parse-time';
+import { visitItems, type Task } from '../tasks/task';
+import type { LocalDate } from '../time/local-date';
+
+/** A date from the file, with the two days that it can denote. */
+export interface AmbiguousDate extends Record<DateOrder, LocalDate> {
+  text: string;
+}
+
+interface DateOrderEvidence {
+  /** Undefined if no date reveals the order, or if the file uses both orders. */
+  dateOrder: DateOrder | undefined;
+  ambiguousDate: AmbiguousDate | undefined;
+}
+
+/** A date that is valid in only one order, such as 13/02/2026, reveals the order of the file. */
+export function* detectDateOrder(
+  dateCells: readonly string[],
+  dateParser: DateParser,
+): Task<DateOrderEvidence> {
+  const revealedOrders = new Set<DateOrder>();
+  let ambiguousDate: AmbiguousDate | undefined;
+  yield* visitItems([...new Set(dateCells)], (cell) => {
+    const { dateText } = splitDateAndTime(cell.trim());
+    const { dayFirst, monthFirst } = dateParser.parseDate(dateText);
+    if (dayFirst === monthFirst) return;
+    if (dayFirst && monthFirst) ambiguousDate ??= { text: dateText, dayFirst, monthFirst };
+    else revealedOrders.add(dayFirst ? 'dayFirst' : 'monthFirst');
+  });
+  const dateOrder = revealedOrders.size === 1 ? [...revealedOrders][0] : undefined;
+  return { dateOrder, ambiguousDate };
+}

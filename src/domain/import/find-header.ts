@@ -1,0 +1,84 @@
+import { BEARABLE_FORMAT } from './bearable-format';
+import { BLOOD_PRESSURE_FORMAT } from './blood-pressure-format';
+import { readCsvRows } from './csv-rows';
+import type { ImportFormat } from './import-format';
+import type { ColumnIndexes } from './import-row';
+import { VISIBLE_FORMAT } from './visible-format';
+import { completeTask } from '../tasks/task';
+
+const FORMATS = [BLOOD_PRESSURE_FORMAT, VISIBLE_FORMAT, BEARABLE_FORMAT];
+// papaparse guesses a delimiter from equal cell counts, which title rows defeat.
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_LENGTH = 16_384;
+const HEADER_SEARCH_ROW_COUNT = 50;
+
+export interface HeaderMatch {
+  format: ImportFormat;
+  delimiter: string;
+  rowIndex: number;
+  columnIndexes: ColumnIndexes;
+  /** Empty if the row is a complete header of `format`. */
+  missingLabels: string[];
+}
+
+/** Reduces "SYS (mmHg)", "Sys mmHg" and "sys" to "sys". */
+function normalizeHeaderName(cell: string): string {
+  return cell
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\(.*?\)|\[.*?\]|[^a-z0-9]/g, '')
+    .replace(/(.)(?:mmhg|bpm)$/, '$1');
+}
+
+function matchColumns(
+  headerNames: readonly string[],
+  format: ImportFormat,
+): Pick<HeaderMatch, 'columnIndexes' | 'missingLabels'> {
+  const columnIndexes: ColumnIndexes = {};
+  for (const [column, aliases] of format.columnAliases) {
+    const columnIndex = aliases
+      .map((alias) => headerNames.indexOf(alias))
+      .find((index) => index >= 0 && !Object.values(columnIndexes).includes(index));
+    if (columnIndex !== undefined) columnIndexes[column] = columnIndex;
+  }
+  const missingLabels = format.requirements
+    .filter(({ columns }) => columns.every((column) => columnIndexes[column] === undefined))
+    .map(({ label }) => label);
+  return { columnIndexes, missingLabels };
+}
+
+function countMetRequirements(match: HeaderMatch | undefined): number {
+  return match ? match.format.requirements.length - match.missingLabels.length : 0;
+}
+
+/** Returns the first complete header, otherwise the closest one, if any row has a known column. */
+export function findHeader(text: string): HeaderMatch | undefined {
+  let closestMatch: HeaderMatch | undefined;
+  for (const delimiter of DELIMITERS) {
+    const { rows } = completeTask(readCsvRows(text.slice(0, HEADER_SEARCH_LENGTH), delimiter));
+    for (const [rowIndex, cells] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
+      const headerNames = cells.map(normalizeHeaderName);
+      for (const format of FORMATS) {
+        const match = { format, delimiter, rowIndex, ...matchColumns(headerNames, format) };
+        if (match.missingLabels.length === 0) return match;
+        if (countMetRequirements(match) > countMetRequirements(closestMatch)) closestMatch = match;
+      }
+    }
+  }
+  return closestMatch;
+}
+
+export function formatMissingColumns(closestMatch: HeaderMatch | undefined): string {
+  if (closestMatch) {
+    const { missingLabels } = closestMatch;
+    const subject = missingLabels.length === 1 ? 'This column is' : 'These columns are';
+    return `${subject} missing: ${missingLabels.join('; ')}.`;
+  }
+  const formatTexts = FORMATS.map(
+    ({ sourceName, requirements }) =>
+      `${sourceName}: ${requirements.map(({ label }) => label).join('; ')}.`,
+  );
+  return ['It needs to be a CSV file with one of these sets of columns.', ...formatTexts].join(
+    '\n\n',
+  );
+}

@@ -1,0 +1,95 @@
+import { readJournalData, writeIfChanged, writeMergePlan, type DataStores } from './journal-tasks';
+import { OperationStore, type OperationState } from './operation-store';
+import { parseBackup, type Backup } from '../domain/backup/backup-file';
+import { summarizeEntries, type EntrySummary } from '../domain/backup/entry-summary';
+import { isNewerRecord, mergeNamedItems } from '../domain/backup/merge-records';
+import { mergeReminders } from '../domain/backup/merge-reminders';
+import {
+  countMergeChanges,
+  planMerge,
+  type MergeCounts,
+  type MergePlan,
+} from '../domain/backup/plan-merge';
+import { runSubtask, type Task } from '../domain/tasks/task';
+
+const MAX_BACKUP_SIZE_MEGABYTES = 100;
+
+export interface RestorePreview extends MergeCounts {
+  status: 'preview';
+  fileName: string;
+  backup: Backup;
+  summary: EntrySummary;
+  hasNewerSettings: boolean;
+}
+
+export interface RestoreResult extends MergeCounts {
+  status: 'done';
+  /** Reminders that were enabled, but exceed the notification limit or name an archived medication. */
+  disabledReminderCount: number;
+}
+
+/** Validates and previews a backup file, then merges it into the journal. */
+export class RestoreStore extends OperationStore<RestorePreview | RestoreResult> {
+  constructor(private readonly root: DataStores) {
+    super(root);
+  }
+
+  /** Writes nothing. */
+  selectFile(): Promise<void> {
+    return this.runFileTask(MAX_BACKUP_SIZE_MEGABYTES, (fileName, text) =>
+      this.buildPreview(fileName, text),
+    );
+  }
+
+  restoreBackup(backup: Backup): Promise<void> {
+    return this.runTask(this.writeBackup(backup), {
+      label: 'Restoring your journal…',
+      isWriting: true,
+      failure: {
+        title: 'The restore didn’t finish',
+        message: 'Nothing was lost. Check your phone’s free space, then try again to add the rest.',
+        onRetry: () => void this.restoreBackup(backup),
+      },
+    });
+  }
+
+  private *buildPreview(fileName: string, text: string): Task<OperationState<RestorePreview>> {
+    const result = yield* runSubtask(0, 0.6, parseBackup(text));
+    if (result.status === 'invalid')
+      return { status: 'failed', title: 'This file can’t be restored', message: result.message };
+    const { backup } = result;
+    const plan = yield* runSubtask(0.6, 0.95, this.buildPlan(backup));
+    const summary = yield* runSubtask(0.95, 1, summarizeEntries(backup.entries));
+    const hasNewerSettings = isNewerRecord(backup.settings, this.root.settings.value);
+    return {
+      status: 'preview',
+      fileName,
+      backup,
+      summary,
+      hasNewerSettings,
+      ...countMergeChanges(plan),
+    };
+  }
+
+  private *buildPlan(backup: Backup): Task<MergePlan> {
+    const storedData = yield* runSubtask(0, 0.7, readJournalData(this.root));
+    return yield* runSubtask(0.7, 1, planMerge(backup, storedData));
+  }
+
+  /** Plans again, because a health sync can change the journal while the preview is open. */
+  private *writeBackup(backup: Backup): Task<RestoreResult> {
+    const { settings, presets, reminders, stepTotals, deletedSamples, feedback } = this.root;
+    const plan = yield* runSubtask(0, 0.2, this.buildPlan(backup));
+    deletedSamples.mergeIds(backup.deletedHealthSampleIds);
+    yield* runSubtask(0.2, 1, writeMergePlan(this.root, plan));
+
+    stepTotals.mergeTotals(backup.stepTotals);
+    writeIfChanged(presets, mergeNamedItems(presets.value, backup.presets).items);
+    if (isNewerRecord(backup.settings, settings.value)) settings.setValue(backup.settings);
+    const mergedReminders = mergeReminders(reminders.value, backup.reminders, plan.idReplacements);
+    const disabledReminderCount =
+      mergedReminders === reminders.value ? 0 : reminders.replaceReminders(mergedReminders);
+    feedback.playHaptic('success');
+    return { status: 'done', disabledReminderCount, ...countMergeChanges(plan) };
+  }
+}
