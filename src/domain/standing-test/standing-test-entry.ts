@@ -19,6 +19,9 @@ export type Stance = z.infer<typeof stanceSchema>;
 export const stopReasonSchema = z.enum(['presyncope', 'syncope', 'symptoms', 'interruption']);
 export type StopReason = z.infer<typeof stopReasonSchema>;
 
+const endCauseSchema = z.enum(['lastReading', 'stop', 'timeout']);
+export type EndCause = z.infer<typeof endCauseSchema>;
+
 const standingReadingSchema = z.object({
   minute: z.literal(READING_MINUTES),
   /** Actual time since standing up. Absent in a reading that was entered without the timer. */
@@ -61,7 +64,7 @@ export const standingTestEntrySchema = entryBaseSchema.extend({
   ...testContextSchema.shape,
   isComplete: z.boolean(),
   /** What ended the timer. Absent in a test that was entered without it. */
-  endCause: z.enum(['lastReading', 'stop', 'timeout']).optional(),
+  endCause: endCauseSchema.optional(),
   /** Time from standing up to the end. Unknown after a timeout and without the timer. */
   durationSeconds: z.int().min(0).optional(),
   stopReason: stopReasonSchema.optional(),

@@ -38,10 +38,10 @@ export function toBaselineFields(baseline: Measurement): Omit<TestMeasurements, 
 }
 
 /** A corrected reading keeps the `elapsedSeconds` of the reading that it replaces. */
-export function upsertMeasurement<Test extends TestMeasurements>(
-  test: Test,
+export function upsertMeasurement(
+  test: TestMeasurements,
   measurement: Measurement,
-): Test {
+): TestMeasurements {
   const { minute } = measurement;
   if (minute === BASELINE_MINUTE) return { ...test, ...toBaselineFields(measurement) };
 

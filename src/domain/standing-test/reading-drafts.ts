@@ -1,0 +1,60 @@
+import { parseMeasurementForm } from './measurement-form';
+import type { MeasurementMinute } from './standing-test-entry';
+import { findMeasurement, upsertMeasurement, type Measurement } from './test-measurements';
+import type { ReadingDraft, StandingSession } from './test-session';
+import type { Locale } from '../locale/locale';
+import { createReadingFormValues } from '../vitals/reading-form';
+
+export function findDraft(
+  session: StandingSession,
+  minute: MeasurementMinute,
+): ReadingDraft | undefined {
+  return session.drafts.find((draft) => draft.minute === minute);
+}
+
+export function removeDraft(session: StandingSession, minute: MeasurementMinute): StandingSession {
+  return { ...session, drafts: session.drafts.filter((draft) => draft.minute !== minute) };
+}
+
+/** Moves `draft` to the top of the stack. An unchanged heart rate keeps its `elapsedSeconds`. */
+export function pushDraft(session: StandingSession, draft: ReadingDraft): StandingSession {
+  const previousDraft = findDraft(session, draft.minute);
+  const { elapsedSeconds } =
+    previousDraft?.values.heartRate === draft.values.heartRate ? previousDraft : draft;
+  const { drafts } = removeDraft(session, draft.minute);
+  return { ...session, drafts: [...drafts, { ...draft, elapsedSeconds }] };
+}
+
+/** Stores `measurement` in place of its draft, with the draft's `elapsedSeconds`. */
+export function commitMeasurement(
+  session: StandingSession,
+  measurement: Measurement,
+): StandingSession {
+  const { elapsedSeconds } = findDraft(session, measurement.minute) ?? measurement;
+  return {
+    ...removeDraft(session, measurement.minute),
+    measurements: upsertMeasurement(session.measurements, { ...measurement, elapsedSeconds }),
+  };
+}
+
+/** An invalid pressure falls back to its saved value, if any, so that the rest is still valid. */
+function commitDraft(
+  session: StandingSession,
+  { minute, values }: ReadingDraft,
+  locale: Locale,
+): StandingSession {
+  const savedMeasurement = findMeasurement(session.measurements, minute);
+  const { systolic, diastolic } = createReadingFormValues(savedMeasurement, locale);
+  const validResult = [values, { ...values, diastolic }, { ...values, systolic, diastolic }]
+    .map((candidateValues) => parseMeasurementForm(candidateValues, minute, locale))
+    .find((result) => result.isValid);
+  return validResult ? commitMeasurement(session, validResult.output) : session;
+}
+
+/** For the end of a test: stores each draft that has a valid heart rate. */
+export function commitValidDrafts(session: StandingSession, locale: Locale): StandingSession {
+  return session.drafts.reduce(
+    (updatedSession, draft) => commitDraft(updatedSession, draft, locale),
+    session,
+  );
+}

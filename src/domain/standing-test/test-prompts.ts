@@ -1,0 +1,79 @@
+import { BASELINE_MINUTE, READING_MINUTES, type MeasurementMinute } from './standing-test-entry';
+import { formatReadingTitle, SECONDS_PER_MINUTE } from './standing-test-labels';
+import { findMeasurement } from './test-measurements';
+import { REST_DURATION_MINUTES, type StandingSession, type TestSession } from './test-session';
+import type { NotificationRequest } from '../notifications/notification';
+import { MS_PER_SECOND } from '../time/duration';
+
+export const SAFETY_ADVICE_TEXT = 'If you feel faint, sit or lie down right away.';
+
+interface TestPrompt {
+  /** The measurement that the prompt asks for. */
+  minute: MeasurementMinute;
+  /** Time since the start of the session's phase. */
+  dueSeconds: number;
+}
+
+function listPrompts(session: TestSession): TestPrompt[] {
+  if (session.phase === 'standing') {
+    return READING_MINUTES.map((minute) => ({ minute, dueSeconds: minute * SECONDS_PER_MINUTE }));
+  }
+  if (!session.hasRestTimer) return [];
+  return [{ minute: BASELINE_MINUTE, dueSeconds: REST_DURATION_MINUTES * SECONDS_PER_MINUTE }];
+}
+
+function isAnswered(session: TestSession, minute: MeasurementMinute): boolean {
+  if (session.phase === 'lying') return false;
+  return (
+    session.skippedMinutes.includes(minute) ||
+    findMeasurement(session.measurements, minute) !== undefined
+  );
+}
+
+export function listFuturePrompts(session: TestSession, elapsedSeconds: number): TestPrompt[] {
+  return listPrompts(session).filter(({ dueSeconds }) => dueSeconds > elapsedSeconds);
+}
+
+/** Only the latest prompt can be due: a value measured at minute 6 is no 1-minute reading. */
+export function findDueMinute(
+  session: TestSession,
+  elapsedSeconds: number,
+): MeasurementMinute | undefined {
+  const prompt = listPrompts(session).findLast(({ dueSeconds }) => dueSeconds <= elapsedSeconds);
+  return prompt && !isAnswered(session, prompt.minute) ? prompt.minute : undefined;
+}
+
+/** A `missing` reading was skipped, or was unanswered when the next prompt came. */
+export type ReadingStatus = 'saved' | 'missing' | 'due' | 'next' | 'pending';
+
+export function getReadingStatus(
+  session: StandingSession,
+  minute: MeasurementMinute,
+  elapsedSeconds: number,
+): ReadingStatus {
+  if (findMeasurement(session.measurements, minute)) return 'saved';
+  if (findDueMinute(session, elapsedSeconds) === minute) return 'due';
+  const futureMinutes = listFuturePrompts(session, elapsedSeconds).map((prompt) => prompt.minute);
+  if (futureMinutes[0] === minute) return 'next';
+  return futureMinutes.includes(minute) ? 'pending' : 'missing';
+}
+
+export function formatPromptText(minute: MeasurementMinute): string {
+  return `Time for your ${formatReadingTitle(minute).toLowerCase()}`;
+}
+
+export function getPromptIdentifier(minute: MeasurementMinute): string {
+  return `standing-test-${minute}`;
+}
+
+export function buildPromptRequest(
+  session: TestSession,
+  { minute, dueSeconds }: TestPrompt,
+): NotificationRequest {
+  return {
+    identifier: getPromptIdentifier(minute),
+    title: 'Standing test',
+    body: formatPromptText(minute),
+    trigger: { type: 'date', epochMs: session.startMs + dueSeconds * MS_PER_SECOND },
+  };
+}

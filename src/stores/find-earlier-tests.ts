@@ -1,0 +1,30 @@
+import type { JournalStore } from './journal-store';
+import { yieldToEventLoop } from './yield-to-event-loop';
+import { getEntryDate } from '../domain/entries/entry';
+import type { StandingTestEntry } from '../domain/standing-test/standing-test-entry';
+import { addDays } from '../domain/time/local-date';
+
+const MAX_TEST_COUNT = 2;
+const LOOKUP_DAY_LIMIT = 366;
+const BATCH_DAY_COUNT = 14;
+
+/**
+ * Resolves to the latest tests with standing readings in the year before `entry`, oldest first.
+ * Yields between batches of days.
+ */
+export async function findEarlierTests(
+  journal: JournalStore,
+  entry: StandingTestEntry,
+): Promise<StandingTestEntry[]> {
+  const entryMs = Date.parse(entry.occurredAt);
+  const tests: StandingTestEntry[] = [];
+  for (let ageDays = 0; ageDays <= LOOKUP_DAY_LIMIT && tests.length < MAX_TEST_COUNT; ageDays++) {
+    if (ageDays % BATCH_DAY_COUNT === 0) await yieldToEventLoop();
+    const dayTests = journal
+      .getEntries(addDays(getEntryDate(entry), -ageDays))
+      .filter((dayEntry) => dayEntry.kind === 'standingTest')
+      .filter((test) => test.readings.length > 0 && Date.parse(test.occurredAt) < entryMs);
+    tests.push(...dayTests);
+  }
+  return tests.slice(0, MAX_TEST_COUNT).reverse();
+}
