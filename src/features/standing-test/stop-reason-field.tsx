@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { stopReasonSchema, type StopReason } from '../../domain/standing-test/standing-test-entry';
+import { STOP_REASON_LABELS } from '../../domain/standing-test/standing-test-labels';
+import { ChoiceChips } from '../../ui/choice-chips';
+import { FieldGroup } from '../../ui/fields/field-group';
+import { FieldLabel } from '../../ui/fields/field-label';
+
+interface StopReasonFieldProps {
+  stopReason: StopReason | undefined;
+  onChange: (stopReason: StopReason | undefined) => void;
+}
+
+export function StopReasonField({ stopReason, onChange }: StopReasonFieldProps): ReactNode {
+  return (
+    <FieldGroup>
+      <FieldLabel title="Why did you stop?" isOptional />
+      <ChoiceChips
+        options={stopReasonSchema.options}
+        getTitle={(option) => STOP_REASON_LABELS[option]}
+        value={stopReason}
+        onSelect={onChange}
+        onClear={() => onChange(undefined)}
+      />
+    </FieldGroup>
+  );
+}
