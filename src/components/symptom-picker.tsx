@@ -12,12 +12,14 @@ interface SymptomPickerProps {
   selectedIds: readonly string[];
   /** Also called with the id of a symptom that the user has just created. */
   onPressSymptom: (symptomId: string) => void;
+  hasAddButton?: boolean;
 }
 
 export const SymptomPicker = observer(function SymptomPicker({
   role,
   selectedIds,
   onPressSymptom,
+  hasAddButton = true,
 }: SymptomPickerProps): ReactNode {
   const [initialIds] = useState(selectedIds);
   const symptoms = useStores().symptoms.listSelectableItems(initialIds);
@@ -33,14 +35,16 @@ export const SymptomPicker = observer(function SymptomPicker({
           onPress={() => onPressSymptom(id)}
         />
       ))}
-      <AddItemButton
-        label="Add a symptom"
-        isLabelVisible={symptoms.length === 0}
-        tone="symptom"
-        renderSheet={(onClosed) => (
-          <SymptomEditorSheet onSaved={onPressSymptom} onClosed={onClosed} />
-        )}
-      />
+      {hasAddButton && (
+        <AddItemButton
+          label="Add a symptom"
+          isLabelVisible={symptoms.length === 0}
+          tone="symptom"
+          renderSheet={(onClosed) => (
+            <SymptomEditorSheet onSaved={onPressSymptom} onClosed={onClosed} />
+          )}
+        />
+      )}
     </ChipRow>
   );
 });

@@ -16,6 +16,7 @@ import { RecentEntriesStore } from './recent-entries-store';
 import { ReminderSchedulerStore } from './reminder-scheduler-store';
 import { ReminderStore } from './reminder-store';
 import { SettingsStore } from './settings-store';
+import { StandingTestStore } from './standing-test-store';
 import { StepTotalsStore } from './step-totals-store';
 import { StorageStatusStore } from './storage-status-store';
 import { TrendsStore } from './trends-store';
@@ -54,6 +55,7 @@ export class RootStore {
   readonly recentEntries: RecentEntriesStore;
   readonly entryActions: EntryActionsStore;
   readonly entrySheet: EntrySheetStore;
+  readonly standingTest: StandingTestStore;
   readonly history: HistoryStore;
   readonly trends: TrendsStore;
   readonly checkIns: CheckInStore;
@@ -91,6 +93,7 @@ export class RootStore {
     this.recentEntries = new RecentEntriesStore(this.journal, this.device);
     this.entryActions = new EntryActionsStore(this);
     this.entrySheet = new EntrySheetStore();
+    this.standingTest = new StandingTestStore(this);
     this.history = new HistoryStore(this);
     this.trends = new TrendsStore(this);
     this.checkIns = new CheckInStore(this);
@@ -123,6 +126,7 @@ export class RootStore {
   dispose(): void {
     this.removeForegroundListener?.();
     this.device.dispose();
+    this.standingTest.dispose();
     void this.reminderScheduler.suspendScheduling();
     this.feedback.hideToast();
     this.storageStatus.storage.close();
@@ -131,6 +135,7 @@ export class RootStore {
   /** Runs at launch and on each return to the foreground. */
   private handleForeground(): void {
     this.device.refreshState();
+    this.standingTest.resumeSession();
     void this.reminderScheduler.reconcileNotifications();
   }
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { radius, spacing } from './tokens';
+import { FLOATING_SHADOW, radius, spacing } from './tokens';
 import { Touchable } from './touchable';
 import { useIsStackedLayout } from './use-is-stacked-layout';
 
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.button,
-    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+    boxShadow: FLOATING_SHADOW,
   },
   text: { flex: 1, paddingVertical: spacing.md },
   undoButton: {

@@ -10,12 +10,9 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStores } from '../../stores/store-context';
 import { announceMessage } from '../../ui/announce-message';
 import { ToastView } from '../../ui/toast-view';
-import { ANIMATION_DURATION_MS, spacing } from '../../ui/tokens';
+import { ANIMATION_DURATION_MS, BOTTOM_BAR_CLEARANCE, spacing } from '../../ui/tokens';
 
 const TOAST_ICONS = { success: Check, deletion: Trash2, error: TriangleAlert };
-
-// Clears the tab bar and a pinned footer button.
-const BOTTOM_BAR_CLEARANCE = 72;
 
 const CurrentToast = observer(function CurrentToast(): ReactNode {
   const { feedback } = useStores();

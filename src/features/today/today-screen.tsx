@@ -5,6 +5,7 @@ import { CheckInAndEpisodeButtons } from './check-in-and-episode-buttons';
 import { DueDoseCards } from './due-dose-cards';
 import { IntakeTotalCard } from './intake-total-card';
 import { QuickAddGrid } from './quick-add-grid';
+import { RunningTestCard } from './running-test-card';
 import { TodayEntries } from './today-entries';
 import { CorruptDataBanner } from '../../components/corrupt-data-banner';
 import { KIND_APPEARANCES, SALT_APPEARANCE } from '../../components/entry-appearance';
@@ -25,6 +26,7 @@ export const TodayScreen = observer(function TodayScreen(): ReactNode {
       actions={<ReportButton />}
       overline={formatDate(device.today, 'longWeekdayMonthDay', device.locale)}
     >
+      <RunningTestCard />
       <CorruptDataBanner />
       <Columns gap={spacing.md}>
         <IntakeTotalCard
