@@ -1,0 +1,1 @@
+export { EditTestScreen as default } from '../../../features/standing-test/finished-test-screen';

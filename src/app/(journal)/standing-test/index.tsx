@@ -1,0 +1,1 @@
+export { StandingTestScreen as default } from '../../../features/standing-test/standing-test-screen';

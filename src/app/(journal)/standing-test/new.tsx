@@ -1,0 +1,1 @@
+export { NewTestScreen as default } from '../../../features/standing-test/finished-test-screen';
