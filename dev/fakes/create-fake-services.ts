@@ -5,6 +5,7 @@ import { FakeAppearanceService } from './fake-appearance-service';
 import { FakeClock } from './fake-clock';
 import { FakeCrashReporter } from './fake-crash-reporter';
 import { FakeDialogService } from './fake-dialog-service';
+import { FakeFilePickerService } from './fake-file-picker-service';
 import { FakeFileSharingService } from './fake-file-sharing-service';
 import { FakeHapticsService } from './fake-haptics-service';
 import { FakeKeyValueStore } from './fake-key-value-store';
@@ -19,6 +20,7 @@ export interface FakeServices extends Services {
   clock: FakeClock;
   crashReporter: FakeCrashReporter;
   dialogs: FakeDialogService;
+  filePicker: FakeFilePickerService;
   fileSharing: FakeFileSharingService;
   haptics: FakeHapticsService;
   keepAwake: FakeKeepAwakeService;
@@ -37,6 +39,7 @@ export function createFakeServices(): FakeServices {
     clock,
     crashReporter: new FakeCrashReporter(),
     dialogs: new FakeDialogService(),
+    filePicker: new FakeFilePickerService(),
     fileSharing: new FakeFileSharingService(),
     haptics: new FakeHapticsService(),
     keepAwake: new FakeKeepAwakeService(),

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
 import { ConfirmationDialog } from './confirmation-dialog';
+import { FilePickerDialog } from './file-picker-dialog';
 import { NotificationBanner } from './notification-banner';
 import { NotificationPrompt } from './notification-prompt';
 import { ShareSheet } from './share-sheet';
@@ -36,6 +37,7 @@ export const SystemLayer = observer(function SystemLayer({
     >
       {hasSystemBars() && <SystemBars clock={services.clock} />}
       <ShareSheet fileSharing={services.fileSharing} />
+      <FilePickerDialog services={services} />
       <ConfirmationDialog dialogs={services.dialogs} />
       <NotificationPrompt notifications={services.notifications} />
       <NotificationBanner notifications={services.notifications} />

@@ -10,7 +10,7 @@ import { useStores } from '../stores/store-context';
 export { ErrorScreen as ErrorBoundary } from '../features/shell/error-screen';
 
 const RootStack = observer(function RootStack(): ReactNode {
-  const { isComplete } = useStores().onboarding.value;
+  const { isComplete, isDisclaimerAccepted } = useStores().onboarding.value;
   const screenOptions = useStackScreenOptions();
   return (
     <>
@@ -20,6 +20,9 @@ const RootStack = observer(function RootStack(): ReactNode {
         </Stack.Protected>
         <Stack.Protected guard={!isComplete} redirectTo="(journal)">
           <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={isDisclaimerAccepted}>
+          <Stack.Screen name="restore" />
         </Stack.Protected>
       </Stack>
       {isComplete && <EntrySheets />}

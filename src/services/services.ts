@@ -6,6 +6,7 @@ import type { Clock } from './clock';
 import type { CrashReporter } from './crash-reporter';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { DialogService } from './dialog-service';
+import type { FilePickerService } from './file-picker-service';
 import type { FileSharingService } from './file-sharing-service';
 import type { HapticsService } from './haptics-service';
 import type { KeyValueStore } from './key-value-store';
@@ -20,6 +21,7 @@ export interface Services {
   clock: Clock;
   crashReporter: CrashReporter;
   dialogs: DialogService;
+  filePicker: FilePickerService;
   fileSharing: FileSharingService;
   haptics: HapticsService;
   keepAwake: KeepAwakeService;

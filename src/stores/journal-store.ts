@@ -73,7 +73,7 @@ export class JournalStore {
   /**
    * Writes each affected day once, for sync, import and restore. The caller has validated
    * `savedEntries` with `entrySchema`. Change listeners are not called. To move an entry to another
-   * day, use `saveEntry`.
+   * day, use `moveEntry`.
    */
   applyBatch(savedEntries: readonly Entry[], deletedEntries: readonly Entry[] = []): void {
     const savedByDate = groupItems(savedEntries, getEntryDate);
@@ -105,7 +105,8 @@ export class JournalStore {
     this.cache.setEntries(date, entries);
   }
 
-  private moveEntry(previousEntry: Entry, entry: Entry): void {
+  /** Replaces `previousEntry` with a validated `entry` on another day, without calling listeners. */
+  moveEntry(previousEntry: Entry, entry: Entry): void {
     const sourceDate = getEntryDate(previousEntry);
     const destinationDate = getEntryDate(entry);
     const sourceEntries = mergeEntries(this.getEntries(sourceDate), [], [previousEntry]);

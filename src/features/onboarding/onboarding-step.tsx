@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RestoreLink } from './restore-link';
 import { ScreenFrame } from '../../ui/screen/screen-frame';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
@@ -46,6 +47,7 @@ export function OnboardingStep({
           {progressText}
         </Text>
         {actions}
+        <RestoreLink />
       </View>
     </ScreenFrame>
   );

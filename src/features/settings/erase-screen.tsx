@@ -1,6 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 
+import { BackupFirstCard } from './backup-first-card';
 import { useAppStore } from '../../stores/store-context';
 import { announceMessage } from '../../ui/announce-message';
 import { Button } from '../../ui/button';
@@ -56,6 +57,7 @@ export function EraseScreen(): ReactNode {
         title="This can’t be undone"
         message="Every entry, list, reminder and setting is removed from this phone."
       />
+      <BackupFirstCard />
       <Card>
         <TextField
           label={`Type ${CONFIRMATION_TEXT} to confirm`}

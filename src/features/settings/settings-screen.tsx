@@ -6,6 +6,8 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
 import { RemindersRow } from './reminders-row';
+import { BackupRow } from './backup-row';
+import { IMPORT_APPEARANCE } from '../../components/backup-appearances';
 import { KIND_APPEARANCES, PRESET_APPEARANCE } from '../../components/entry-appearance';
 import { themePreferenceSchema } from '../../domain/settings/settings';
 import { useStores } from '../../stores/store-context';
@@ -59,6 +61,12 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
       />
       <SectionHeader title="Your data" />
       <ListCard>
+        <BackupRow />
+        <ListRow
+          {...IMPORT_APPEARANCE}
+          title="Import from another app"
+          onPress={() => router.navigate('/import')}
+        />
         <ListRow
           icon={ShieldCheck}
           tone="note"

@@ -9,6 +9,7 @@ import { nativeAppearanceService } from './native-appearance-service';
 import { nativeClock } from './native-clock';
 import { NativeDateTimePicker } from './native-date-time-picker';
 import { nativeDialogService } from './native-dialog-service';
+import { nativeFilePickerService } from './native-file-picker-service';
 import { nativeFileSharingService } from './native-file-sharing-service';
 import { nativeHapticsService } from './native-haptics-service';
 import { nativeKeepAwakeService } from './native-keep-awake-service';
@@ -22,6 +23,7 @@ export function createNativeServices(): Services {
     clock: nativeClock,
     crashReporter: createCrashReporter(Constants.expoConfig?.extra?.hasFirebase === true),
     dialogs: nativeDialogService,
+    filePicker: nativeFilePickerService,
     fileSharing: nativeFileSharingService,
     haptics: nativeHapticsService,
     keepAwake: nativeKeepAwakeService,
