@@ -5,6 +5,7 @@ import { CrashReportingSection } from './crash-reporting-section';
 import { DisplaySection } from './display-section';
 import { NotificationSection } from './notification-section';
 import { StandingTestSection } from './standing-test-section';
+import { SharingSection } from './sharing-section';
 import { StorageSection } from './storage-section';
 import type { Preview } from '../preview/create-preview';
 
@@ -21,6 +22,7 @@ export function DevPanel({ preview }: { preview: Preview }): ReactNode {
         <NotificationSection services={services} />
         <StandingTestSection services={services} />
         <DisplaySection services={services} />
+        <SharingSection fileSharing={services.fileSharing} />
         <CrashReportingSection services={services} />
       </aside>
       <button

@@ -32,6 +32,7 @@ export interface FormattedGroup {
 export interface FormattedPattern {
   id: string;
   factorKind: FactorKind;
+  outcomeKind: OutcomeKind;
   lagDays: number;
   /** "Fatigue was higher 2 days after unpaced exercise" */
   sentence: string;
@@ -101,6 +102,7 @@ export function formatPattern(
   return {
     id: `${factor.id}/${outcome.id}`,
     factorKind: factor.kind,
+    outcomeKind: outcome.kind,
     lagDays: pattern.lagDays,
     sentence: `${outcome.name} ${formatChange(pattern, outcome)} ${formatCondition(pattern, factor)}`,
     exposedGroup: formatGroup(pattern.exposedGroup, factor.presentText),
