@@ -8,6 +8,7 @@ export default function TabsLayout(): ReactNode {
     <Tabs screenOptions={{ headerShown: false }} tabBar={({ state }) => <TabBar state={state} />}>
       <Tabs.Screen name="index" />
       <Tabs.Screen name="history" />
+      <Tabs.Screen name="trends" />
       <Tabs.Screen name="settings" />
     </Tabs>
   );
