@@ -9,11 +9,8 @@ import {
   type DateRange,
   type LocalDate,
 } from '../domain/time/local-date';
+import { getMonth } from '../domain/time/month';
 import type { StepTotalRepository } from '../storage/step-total-repository';
-
-function getMonth(date: LocalDate): string {
-  return date.slice(0, 7);
-}
 
 /** Daily step totals. Reads are observable and load only the months that they cover. */
 export class StepTotalsStore {
