@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ClockSection } from './clock-section';
 import { CrashReportingSection } from './crash-reporting-section';
 import { DisplaySection } from './display-section';
+import { HealthSection } from './health-section';
 import { NotificationSection } from './notification-section';
 import { StandingTestSection } from './standing-test-section';
 import { SharingSection } from './sharing-section';
@@ -20,6 +21,7 @@ export function DevPanel({ preview }: { preview: Preview }): ReactNode {
         <StorageSection preview={preview} />
         <ClockSection services={services} />
         <NotificationSection services={services} />
+        <HealthSection services={services} />
         <StandingTestSection services={services} />
         <DisplaySection services={services} />
         <SharingSection fileSharing={services.fileSharing} />

@@ -8,6 +8,7 @@ import { FakeDialogService } from './fake-dialog-service';
 import { FakeFilePickerService } from './fake-file-picker-service';
 import { FakeFileSharingService } from './fake-file-sharing-service';
 import { FakeHapticsService } from './fake-haptics-service';
+import { FakeHealthService } from './fake-health-service';
 import { FakeKeyValueStore } from './fake-key-value-store';
 import { FakeKeepAwakeService } from './fake-keep-awake-service';
 import { FakeLocaleService } from './fake-locale-service';
@@ -23,6 +24,7 @@ export interface FakeServices extends Services {
   filePicker: FakeFilePickerService;
   fileSharing: FakeFileSharingService;
   haptics: FakeHapticsService;
+  health: FakeHealthService;
   keepAwake: FakeKeepAwakeService;
   keyValueStore: FakeKeyValueStore;
   lifecycle: FakeAppLifecycle;
@@ -34,6 +36,7 @@ export interface FakeServices extends Services {
 /** Runs in plain Node. A caller that renders the app replaces the two components. */
 export function createFakeServices(): FakeServices {
   const clock = new FakeClock();
+  const lifecycle = new FakeAppLifecycle();
   return {
     appearance: new FakeAppearanceService(),
     clock,
@@ -42,9 +45,10 @@ export function createFakeServices(): FakeServices {
     filePicker: new FakeFilePickerService(),
     fileSharing: new FakeFileSharingService(),
     haptics: new FakeHapticsService(),
+    health: new FakeHealthService(lifecycle),
     keepAwake: new FakeKeepAwakeService(),
     keyValueStore: new FakeKeyValueStore(),
-    lifecycle: new FakeAppLifecycle(),
+    lifecycle,
     locale: new FakeLocaleService(),
     notifications: new FakeNotificationService(clock),
     speech: new FakeSpeechService(),

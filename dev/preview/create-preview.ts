@@ -38,6 +38,8 @@ export async function createPreview(): Promise<Preview> {
   fakes.clock.setTimeZone(new Intl.DateTimeFormat().resolvedOptions().timeZone);
   persistFakeState('clock', fakes.clock.state);
   persistFakeState('crashReporter', fakes.crashReporter.state);
+  persistFakeState('health', fakes.health.state);
+  persistFakeState('healthDatabase', fakes.health.database);
   persistFakeState('locale', fakes.locale.state);
   persistFakeState('notifications', fakes.notifications.state);
 

@@ -1,12 +1,13 @@
 import { createSampleCheckIns } from './sample-check-ins';
 import { simulateSampleDays, type SampleDay } from './sample-days';
 import { createSampleEpisodes } from './sample-episodes';
+import { createSampleHealthEntries, writeSampleHealthState } from './sample-health';
 import { createSampleJournalEntries } from './sample-journal-entries';
 import { ELECTROLYTE_DRINK, FLUDROCORTISONE, IBUPROFEN, MIDODRINE } from './sample-lists';
 import { SAMPLE_REMINDERS } from './sample-reminders';
 import { createSampleStandingTests } from './sample-standing-tests';
 import { SeededRandom } from './seeded-random';
-import type { Entry } from '../../src/domain/entries/entry';
+import { sortNewestFirst, type Entry } from '../../src/domain/entries/entry';
 import { RootStore } from '../../src/stores/root-store';
 import type { FakeServices } from '../fakes/create-fake-services';
 
@@ -50,8 +51,12 @@ export function writeSampleJournal(
   const nowMs = services.clock.getEpochMs();
   const entries = days
     .flatMap((day) => createDayEntries(day, random))
+    .concat(createSampleHealthEntries(stores, services, days))
     .filter((entry) => Date.parse(entry.occurredAt) <= nowMs);
   writeSampleLists(stores);
-  stores.journal.applyBatch(entries.slice(-maxEntryCount));
+  const writtenEntries = sortNewestFirst(entries).slice(0, maxEntryCount);
+  stores.journal.applyBatch(writtenEntries);
+  stores.health.importedEntries.indexEntries(writtenEntries);
+  writeSampleHealthState(stores, services, days);
   stores.dispose();
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ConfirmationDialog } from './confirmation-dialog';
 import { FilePickerDialog } from './file-picker-dialog';
+import { HealthPrompt } from './health-prompt';
 import { NotificationBanner } from './notification-banner';
 import { NotificationPrompt } from './notification-prompt';
 import { ShareSheet } from './share-sheet';
@@ -39,6 +40,7 @@ export const SystemLayer = observer(function SystemLayer({
       <ShareSheet fileSharing={services.fileSharing} />
       <FilePickerDialog services={services} />
       <ConfirmationDialog dialogs={services.dialogs} />
+      <HealthPrompt health={services.health} />
       <NotificationPrompt notifications={services.notifications} />
       <NotificationBanner notifications={services.notifications} />
       {lifecycle.state.value.isSystemSettingsOpen && (

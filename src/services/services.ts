@@ -9,6 +9,7 @@ import type { DialogService } from './dialog-service';
 import type { FilePickerService } from './file-picker-service';
 import type { FileSharingService } from './file-sharing-service';
 import type { HapticsService } from './haptics-service';
+import type { HealthService } from './health-service';
 import type { KeyValueStore } from './key-value-store';
 import type { KeepAwakeService } from './keep-awake-service';
 import type { LocaleService } from './locale-service';
@@ -24,6 +25,7 @@ export interface Services {
   filePicker: FilePickerService;
   fileSharing: FileSharingService;
   haptics: HapticsService;
+  health: HealthService;
   keepAwake: KeepAwakeService;
   keyValueStore: KeyValueStore;
   lifecycle: AppLifecycle;

@@ -10,6 +10,7 @@ import { DoseStore } from './dose-store';
 import { EntryActionsStore } from './entry-actions-store';
 import { EntrySheetStore } from './entry-sheet-store';
 import { FeedbackStore } from './feedback-store';
+import { HealthStore } from './health/health-store';
 import { HistoryStore } from './history-store';
 import { InsightsStore } from './insights-store';
 import { JournalStore } from './journal-store';
@@ -60,6 +61,7 @@ export class RootStore {
   readonly entrySheet: EntrySheetStore;
   readonly standingTest: StandingTestStore;
   readonly history: HistoryStore;
+  readonly health: HealthStore;
   readonly backup: BackupStore;
   readonly restore: RestoreStore;
   readonly imports: ImportStore;
@@ -101,6 +103,7 @@ export class RootStore {
     this.entrySheet = new EntrySheetStore();
     this.standingTest = new StandingTestStore(this);
     this.history = new HistoryStore(this);
+    this.health = new HealthStore(this);
     this.backup = new BackupStore(this);
     this.restore = new RestoreStore(this);
     this.imports = new ImportStore(this);
@@ -135,6 +138,7 @@ export class RootStore {
   dispose(): void {
     this.removeForegroundListener?.();
     this.device.dispose();
+    this.health.dispose();
     this.standingTest.dispose();
     void this.reminderScheduler.suspendScheduling();
     this.feedback.hideToast();
@@ -146,5 +150,6 @@ export class RootStore {
     this.device.refreshState();
     this.standingTest.resumeSession();
     void this.reminderScheduler.reconcileNotifications();
+    void this.health.handleForeground();
   }
 }

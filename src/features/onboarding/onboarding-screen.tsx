@@ -1,15 +1,19 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ComponentType, type ReactNode } from 'react';
 
+import { HealthStep } from './health-step';
 import { NoticeStep } from './notice-step';
 import { NotificationStep } from './notification-step';
 import type { StepProps } from './onboarding-step';
 import { useStores } from '../../stores/store-context';
 
 export const OnboardingScreen = observer(function OnboardingScreen(): ReactNode {
-  const { onboarding, feedback } = useStores();
+  const { onboarding, health, feedback } = useStores();
   const [stepIndex, setStepIndex] = useState(0);
-  const steps: ComponentType<StepProps>[] = [NoticeStep, NotificationStep];
+  const steps: ComponentType<StepProps>[] =
+    health.availability === 'available'
+      ? [NoticeStep, HealthStep, NotificationStep]
+      : [NoticeStep, NotificationStep];
   const Step = steps[stepIndex] ?? NoticeStep;
 
   // The notice is the first step, so completing any step implies that it was accepted.

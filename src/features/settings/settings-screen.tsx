@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 
 import { RemindersRow } from './reminders-row';
 import { BackupRow } from './backup-row';
+import { HealthSection } from './health-section';
 import { IMPORT_APPEARANCE } from '../../components/backup-appearances';
 import { KIND_APPEARANCES, PRESET_APPEARANCE } from '../../components/entry-appearance';
 import { themePreferenceSchema } from '../../domain/settings/settings';
@@ -24,6 +25,7 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactNode {
   const { settings, symptoms, medications, presets, feedback } = useStores();
   return (
     <TabScreen title="Settings">
+      <HealthSection />
       <SectionHeader title="Tracking" />
       <ListCard>
         <ListRow

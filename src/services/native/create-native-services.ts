@@ -1,8 +1,11 @@
 import Constants from 'expo-constants';
 import { Fragment } from 'react';
+import { Platform } from 'react-native';
 
 import type { Services } from '../services';
 import { createCrashReporter } from './create-crash-reporter';
+import { healthConnectService } from './health/health-connect-service';
+import { healthKitService } from './health/healthkit-service';
 import { MmkvKeyValueStore } from './mmkv-key-value-store';
 import { nativeAppLifecycle } from './native-app-lifecycle';
 import { nativeAppearanceService } from './native-appearance-service';
@@ -26,6 +29,7 @@ export function createNativeServices(): Services {
     filePicker: nativeFilePickerService,
     fileSharing: nativeFileSharingService,
     haptics: nativeHapticsService,
+    health: Platform.OS === 'ios' ? healthKitService : healthConnectService,
     keepAwake: nativeKeepAwakeService,
     keyValueStore: new MmkvKeyValueStore(),
     lifecycle: nativeAppLifecycle,
