@@ -42,6 +42,12 @@ body #root,
   min-width: 0;
 }
 
+/* react-native-gesture-handler 3.3 resets a detector's `touchAction` to `none` in a browser. */
+#root [role='img'],
+#root :has(> [role='img']) {
+  touch-action: pan-y !important;
+}
+
 .visually-hidden {
   position: fixed;
   width: 1px;
