@@ -9,6 +9,12 @@ import { FIVE_YEAR_DAY_COUNT } from '../sample-data/write-sample-journal';
 export function StorageSection({ preview }: { preview: Preview }): ReactNode {
   const { keyValueStore, clock } = preview.services;
   const [isDiskFull, setIsDiskFull] = useState(false);
+  const [isUnreadable, setIsUnreadable] = useState(false);
+
+  function changeReadState(isFailing: boolean): void {
+    keyValueStore.setUnreadable(isFailing);
+    setIsUnreadable(isFailing);
+  }
 
   function changeDiskState(isFull: boolean): void {
     keyValueStore.failWritesAfter(isFull ? 0 : Infinity);
@@ -37,6 +43,7 @@ export function StorageSection({ preview }: { preview: Preview }): ReactNode {
         <button onClick={() => void restartWithValue('schemaVersion', '999')}>Newer version</button>
       </div>
       <CheckboxControl label="Disk is full" isChecked={isDiskFull} onChange={changeDiskState} />
+      <CheckboxControl label="Reads fail" isChecked={isUnreadable} onChange={changeReadState} />
     </PanelSection>
   );
 }

@@ -1,11 +1,13 @@
 import type { KeyValueStore } from '../../src/services/key-value-store';
 
 export class FakeKeyValueStore implements KeyValueStore {
+  private isUnreadable = false;
   private remainingWriteCount = Infinity;
 
   constructor(readonly values = new Map<string, string>()) {}
 
   getString(key: string): string | undefined {
+    if (this.isUnreadable) throw new Error(`Failed to read key "${key}"`);
     return this.values.get(key);
   }
 
@@ -31,6 +33,10 @@ export class FakeKeyValueStore implements KeyValueStore {
   /** Simulates a disk that is full after `writeCount` more writes. `Infinity` frees it. */
   failWritesAfter(writeCount: number): void {
     this.remainingWriteCount = writeCount;
+  }
+
+  setUnreadable(isUnreadable: boolean): void {
+    this.isUnreadable = isUnreadable;
   }
 
   private consumeWrite(key: string): void {
