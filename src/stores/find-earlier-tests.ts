@@ -2,7 +2,7 @@ import type { JournalStore } from './journal-store';
 import { yieldToEventLoop } from './yield-to-event-loop';
 import { getEntryDate } from '../domain/entries/entry';
 import type { StandingTestEntry } from '../domain/standing-test/standing-test-entry';
-import { addDays } from '../domain/time/local-date';
+import { createTrailingRange, isDateInRange } from '../domain/time/local-date';
 
 const MAX_TEST_COUNT = 2;
 const LOOKUP_DAY_LIMIT = 366;
@@ -17,11 +17,14 @@ export async function findEarlierTests(
   entry: StandingTestEntry,
 ): Promise<StandingTestEntry[]> {
   const entryMs = Date.parse(entry.occurredAt);
+  const range = createTrailingRange(getEntryDate(entry), LOOKUP_DAY_LIMIT);
+  const dates = journal.listDates().filter((date) => isDateInRange(date, range));
   const tests: StandingTestEntry[] = [];
-  for (let ageDays = 0; ageDays <= LOOKUP_DAY_LIMIT && tests.length < MAX_TEST_COUNT; ageDays++) {
-    if (ageDays % BATCH_DAY_COUNT === 0) await yieldToEventLoop();
+  for (const [index, date] of dates.entries()) {
+    if (tests.length >= MAX_TEST_COUNT) break;
+    if (index % BATCH_DAY_COUNT === 0) await yieldToEventLoop();
     const dayTests = journal
-      .getEntries(addDays(getEntryDate(entry), -ageDays))
+      .getEntries(date)
       .filter((dayEntry) => dayEntry.kind === 'standingTest')
       .filter((test) => test.readings.length > 0 && Date.parse(test.occurredAt) < entryMs);
     tests.push(...dayTests);

@@ -62,11 +62,13 @@ export class StandingTestPrompter {
     void this.recordFailure(this.root.services.speech.stopSpeaking());
   }
 
+  /** Leaves a delivered notification in place while its prompt is due. */
   private async replaceNotifications(session: TestSession | undefined): Promise<void> {
     const { notifications, clock } = this.root.services;
-    for (const identifier of MEASUREMENT_MINUTES.map(getPromptIdentifier)) {
+    for (const minute of MEASUREMENT_MINUTES) {
+      const identifier = getPromptIdentifier(minute);
       await notifications.cancelNotification(identifier);
-      await notifications.dismissNotification(identifier);
+      if (minute !== this.promptedMinute) await notifications.dismissNotification(identifier);
     }
     if (!session || (await notifications.getPermission()) !== 'granted') return;
 

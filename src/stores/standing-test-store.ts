@@ -19,9 +19,10 @@ import {
 } from '../domain/standing-test/standing-test-entry';
 import { toBaselineFields, type Measurement } from '../domain/standing-test/test-measurements';
 import {
+  END_SPEECH_TEXT,
   findDueMinute,
   listFuturePrompts,
-  SAFETY_ADVICE_TEXT,
+  START_SPEECH_TEXT,
 } from '../domain/standing-test/test-prompts';
 import {
   buildSessionEntry,
@@ -95,11 +96,12 @@ export class StandingTestStore {
 
   /** Throws if the write fails. */
   skipRest(): void {
-    if (this.session?.phase === 'lying') this.saveSession({ ...this.session, hasRestTimer: false });
+    if (this.session?.phase !== 'lying' || this.isDoubleTap(this.session)) return;
+    this.saveSession({ ...this.session, hasRestTimer: false });
   }
 
   cancelLying(): void {
-    if (this.session?.phase === 'lying') this.clearSession();
+    if (this.session?.phase === 'lying' && !this.isDoubleTap(this.session)) this.clearSession();
   }
 
   /** Throws if the write fails. */
@@ -115,7 +117,7 @@ export class StandingTestStore {
       skippedMinutes: [],
       drafts: [],
     });
-    this.prompter.speakText(`Stand up now and stay still. ${SAFETY_ADVICE_TEXT}`);
+    this.prompter.speakText(START_SPEECH_TEXT);
   }
 
   /** Keeps unsaved input through a new prompt, a stop and a process kill. Never throws. */
@@ -153,11 +155,8 @@ export class StandingTestStore {
   /** Saves the test with each valid draft. Throws if the write fails. */
   stopTest(): void {
     const { session } = this;
-    if (session?.phase !== 'standing') return;
-    const nowMs = this.getNowMs();
-    // Stop replaces Start on screen, so it receives the second tap of a double tap on Start.
-    if (Math.abs(nowMs - session.startMs) < DOUBLE_TAP_INTERVAL_MS) return;
-    this.finishTest(session, hasTimedOut(session, nowMs) ? 'timeout' : 'stop');
+    if (session?.phase !== 'standing' || this.isDoubleTap(session)) return;
+    this.finishTest(session, hasTimedOut(session, this.getNowMs()) ? 'timeout' : 'stop');
   }
 
   dispose(): void {
@@ -167,6 +166,11 @@ export class StandingTestStore {
 
   private getNowMs(): number {
     return this.root.services.clock.getEpochMs();
+  }
+
+  /** The buttons that end a phase replace the one that started it, and would get its second tap. */
+  private isDoubleTap({ startMs }: TestSession): boolean {
+    return Math.abs(this.getNowMs() - startMs) < DOUBLE_TAP_INTERVAL_MS;
   }
 
   /** True if the process was killed between the two writes of `finishTest`. */
@@ -183,13 +187,16 @@ export class StandingTestStore {
     const { feedback } = this.root;
     feedback.attemptWrite(() => {
       const { isComplete } = this.finishTest(session, 'timeout');
-      feedback.showSuccess(isComplete ? 'Standing test saved' : 'Standing test saved as incomplete');
+      feedback.showSuccess(
+        isComplete ? 'Standing test saved' : 'Standing test saved as incomplete',
+      );
     });
   }
 
   private advanceSession(session: StandingSession, answeredMinute: MeasurementMinute): void {
-    if (answeredMinute === LAST_READING_MINUTE) this.finishTest(session, 'lastReading');
-    else this.saveSession(session);
+    if (answeredMinute !== LAST_READING_MINUTE) return this.saveSession(session);
+    this.finishTest(session, 'lastReading');
+    this.prompter.speakText(END_SPEECH_TEXT);
   }
 
   private finishTest(session: StandingSession, endCause: EndCause): StandingTestEntry {

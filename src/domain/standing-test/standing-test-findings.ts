@@ -13,7 +13,7 @@ import {
   SYSTOLIC_DROP_THRESHOLD_MMHG,
   type StandingTestSummary,
 } from './summarize-standing-test';
-import { joinTextParts, type EntryText, type FormatContext } from '../entries/entry-text';
+import type { EntryText, FormatContext } from '../entries/entry-text';
 import { formatSignedInteger } from '../locale/format-number';
 
 /** One neutral statement about a test. */
@@ -43,11 +43,11 @@ function buildIncompleteFinding(
   { isComplete, missingMinutes }: StandingTestSummary,
 ): StandingTestFinding | undefined {
   if (isComplete) return undefined;
-  const reasonText = entry.stopReason && STOP_REASON_LABELS[entry.stopReason];
+  const reasonText = entry.stopReason ? `${STOP_REASON_LABELS[entry.stopReason]}. ` : '';
   return {
     type: 'incomplete',
-    title: joinTextParts([formatEnding(entry), reasonText]),
-    details: `No reading at ${formatMinuteList(missingMinutes)}. A shorter test can miss a later rise.`,
+    title: formatEnding(entry),
+    details: `${reasonText}No reading at ${formatMinuteList(missingMinutes)}. A shorter test can miss a later rise.`,
   };
 }
 
@@ -64,22 +64,24 @@ function buildSystolicFinding({ systolicChange }: StandingTestSummary): Standing
   };
 }
 
-function buildMinutesFinding(
-  type: StandingTestFinding['type'],
-  title: string,
-  minutes: readonly ReadingMinute[],
-): StandingTestFinding | undefined {
-  if (minutes.length === 0) return undefined;
-  const suffix = minutes.length === 1 ? ' only' : '';
-  return { type, title, details: `At ${formatMinuteList(minutes)}${suffix}` };
-}
-
 /** Returns the statements that apply to `entry`, in display order. */
 export function listStandingTestFindings(
   entry: StandingTestEntry,
   { getSymptomName }: Pick<FormatContext, 'getSymptomName'>,
 ): StandingTestFinding[] {
   const summary = summarizeStandingTest(entry);
+
+  function buildMinutesFinding(
+    type: StandingTestFinding['type'],
+    title: string,
+    minutes: readonly ReadingMinute[],
+  ): StandingTestFinding | undefined {
+    if (minutes.length === 0) return undefined;
+    // "Only" is unknown if a reading is missing.
+    const suffix = summary.isComplete && minutes.length === 1 ? ' only' : '';
+    return { type, title, details: `At ${formatMinuteList(minutes)}${suffix}` };
+  }
+
   const findings = [
     buildIncompleteFinding(entry, summary),
     buildMinutesFinding(

@@ -6,6 +6,8 @@ import type { NotificationRequest } from '../notifications/notification';
 import { MS_PER_SECOND } from '../time/duration';
 
 export const SAFETY_ADVICE_TEXT = 'If you feel faint, sit or lie down right away.';
+export const START_SPEECH_TEXT = `Stand up now and stay still. ${SAFETY_ADVICE_TEXT}`;
+export const END_SPEECH_TEXT = 'The test is over. You can sit or lie down.';
 
 interface TestPrompt {
   /** The measurement that the prompt asks for. */

@@ -7,7 +7,6 @@ import { getTestHref } from './test-routes';
 import { getEntryDate } from '../../domain/entries/entry';
 import { formatDate } from '../../domain/locale/format-date';
 import { formatSignedInteger } from '../../domain/locale/format-number';
-import { formatStandingTestEntry } from '../../domain/standing-test/format-standing-test-entry';
 import type { StandingTestEntry } from '../../domain/standing-test/standing-test-entry';
 import { summarizeStandingTest } from '../../domain/standing-test/summarize-standing-test';
 import { findEarlierTests } from '../../stores/find-earlier-tests';
@@ -31,18 +30,31 @@ function useEarlierTests(entry: StandingTestEntry): StandingTestEntry[] | undefi
   return earlierTests;
 }
 
-function TestRise({ title, test }: { title: string; test: StandingTestEntry }): ReactNode {
+interface TestRiseProps {
+  title: string;
+  test: StandingTestEntry;
+  onPress?: () => void;
+}
+
+function TestRise({ title, test, onPress }: TestRiseProps): ReactNode {
   const { maxHeartRateRise, isComplete } = summarizeStandingTest(test);
-  return (
+  if (maxHeartRateRise === undefined) return null;
+
+  const riseText = formatSignedInteger(maxHeartRateRise);
+  const content = (
     <View style={styles.rise}>
       <Text variant="caption" color="textSecondary">
         {title}
       </Text>
-      {maxHeartRateRise !== undefined && (
-        <ValueText variant="section" value={formatSignedInteger(maxHeartRateRise)} unit="bpm" />
-      )}
-      {!isComplete && <Text variant="caption">Incomplete</Text>}
+      <ValueText variant="section" value={riseText} unit="bpm" />
+      {!isComplete && <Text variant="caption" color="textSecondary">Incomplete</Text>}
     </View>
+  );
+  if (!onPress) return <View accessible>{content}</View>;
+  return (
+    <Touchable label={`${title}, ${riseText} bpm${isComplete ? '' : ', Incomplete'}`} onPress={onPress}>
+      {content}
+    </Touchable>
   );
 }
 
@@ -60,7 +72,7 @@ export const EarlierTestsCard = observer(function EarlierTestsCard({
       <Card>
         <Text variant="secondary" color="textSecondary">
           {earlierTests
-            ? 'No test in the year before this one to compare.'
+            ? 'No earlier test within a year to compare with.'
             : 'Looking for earlier tests…'}
         </Text>
       </Card>
@@ -69,22 +81,15 @@ export const EarlierTestsCard = observer(function EarlierTestsCard({
   return (
     <Card>
       <Columns>
-        {earlierTests.map((test) => {
-          const dateText = formatDate(getEntryDate(test), 'monthDay', locale);
-          const { title, details } = formatStandingTestEntry(test);
-          return (
-            <Touchable
-              key={test.id}
-              label={`${dateText}, ${title}, ${details}`}
-              onPress={() => router.push(getTestHref('result', test))}
-            >
-              <TestRise title={dateText} test={test} />
-            </Touchable>
-          );
-        })}
-        <View accessible>
-          <TestRise title="This test" test={entry} />
-        </View>
+        {earlierTests.map((test) => (
+          <TestRise
+            key={test.id}
+            title={formatDate(getEntryDate(test), 'monthDay', locale)}
+            test={test}
+            onPress={() => router.push(getTestHref('result', test))}
+          />
+        ))}
+        <TestRise title="This test" test={entry} />
       </Columns>
     </Card>
   );

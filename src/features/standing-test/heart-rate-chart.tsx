@@ -27,7 +27,9 @@ export function HeartRateChart({ test, peakMinute }: HeartRateChartProps): React
     width,
     height: CHART_HEIGHT,
   });
-  const pointLabels = points.map((point) => `${formatMinuteLabel(point.minute)} ${point.heartRate}`);
+  const pointLabels = points.map(
+    (point) => `${formatMinuteLabel(point.minute)} ${point.heartRate}`,
+  );
   const lineProps = { fill: 'none', stroke: colors.vitals, strokeWidth: 3 };
   const axisTextProps = {
     fill: colors.textSecondary,

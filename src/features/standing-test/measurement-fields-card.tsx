@@ -72,7 +72,10 @@ export function MeasurementFieldsCard({ form, minute }: MeasurementFieldsCardPro
         ))}
       </FieldGroup>
       {isStanding && (
-        <Disclosure title={`Symptoms at ${minuteLabel}`} isInitiallyExpanded={symptomIds.length > 0}>
+        <Disclosure
+          title={`Symptoms at ${minuteLabel}`}
+          isInitiallyExpanded={symptomIds.length > 0}
+        >
           <SymptomPicker role="checkbox" selectedIds={symptomIds} onPressSymptom={toggleSymptom} />
         </Disclosure>
       )}

@@ -24,7 +24,10 @@ export const NotificationBanner = observer(function NotificationBanner(): ReactN
         message="Keep the app open during the test, or allow notifications to be prompted outside it."
         action={
           reminderScheduler.permission === 'blocked'
-            ? { title: 'Open phone settings', onPress: () => reminderScheduler.openSystemSettings() }
+            ? {
+                title: 'Open phone settings',
+                onPress: () => reminderScheduler.openSystemSettings(),
+              }
             : { title: 'Allow notifications', onPress: () => void requestPermissions() }
         }
       />

@@ -60,7 +60,7 @@ const ProgressItem = observer(function ProgressItem({
   const measurement = findMeasurement(session.measurements, minute);
   const status = getReadingStatus(session, minute, standingTest.elapsedSeconds);
   const minuteLabel = formatMinuteLabel(minute);
-  const valueLabel = measurement ? `${minuteLabel}, ${measurement.heartRate} bpm` : minuteLabel;
+  const valueLabel = measurement ? `${measurement.heartRate}, ${minuteLabel}` : minuteLabel;
 
   function openForm(): void {
     const savedValues = createMeasurementFormValues(measurement, device.locale);

@@ -20,7 +20,11 @@ export const RestStep = observer(function RestStep(): ReactNode {
     <SessionLayout
       footer={
         <Columns>
-          <Button title="Cancel test" variant="surface" onPress={() => standingTest.cancelLying()} />
+          <Button
+            title="Cancel test"
+            variant="surface"
+            onPress={() => standingTest.cancelLying()}
+          />
           <Button
             title="Skip rest"
             variant="tinted"

@@ -14,7 +14,7 @@ import { StoppedCard } from './stopped-card';
 import { getTestHref, useRouteTest } from './test-routes';
 import { KIND_APPEARANCES } from '../../components/entry-appearance';
 import { getEntryDate } from '../../domain/entries/entry';
-import { formatRelativeDate, formatTime } from '../../domain/locale/format-date';
+import { formatDate, formatRelativeDate, formatTime } from '../../domain/locale/format-date';
 import type { StandingTestEntry } from '../../domain/standing-test/standing-test-entry';
 import {
   formatTestContext,
@@ -46,7 +46,9 @@ const DetailsCard = observer(function DetailsCard({
         title={`${dateText}, ${formatTime(getLocalTime(entry.occurredAt), locale)}`}
         subtitle={formatTestContext(entry)}
       />
-      {entry.note !== '' && <InfoRow {...KIND_APPEARANCES.note} title="Note" subtitle={entry.note} />}
+      {entry.note !== '' && (
+        <InfoRow {...KIND_APPEARANCES.note} title="Note" subtitle={entry.note} />
+      )}
     </ListCard>
   );
 });
@@ -54,7 +56,7 @@ const DetailsCard = observer(function DetailsCard({
 export const ResultScreen = observer(function ResultScreen(): ReactNode {
   const router = useRouter();
   const goBack = useGoBack();
-  const { entryActions, standingTest } = useStores();
+  const { device, entryActions, standingTest } = useStores();
   // Keeps a deleted test on screen during the closing transition.
   const [deletedEntry, setDeletedEntry] = useState<StandingTestEntry>();
   const entry = useRouteTest() ?? deletedEntry;
@@ -66,10 +68,12 @@ export const ResultScreen = observer(function ResultScreen(): ReactNode {
     goBack();
   }
 
+  const isToday = getEntryDate(entry) === device.today;
+  const dateText = formatDate(getEntryDate(entry), 'monthDay', device.locale);
   const isJustStopped = entry.endCause === 'stop' && entry.id === standingTest.lastSavedEntry?.id;
   return (
     <StackScreen
-      title="Standing test"
+      title={isToday ? 'Standing test' : `Standing test, ${dateText}`}
       dismissType="close"
       headerAction={
         <IconButton

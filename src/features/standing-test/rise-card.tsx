@@ -36,7 +36,12 @@ export function RiseCard({ test }: { test: TestMeasurements }): ReactNode {
           isCompact
         />
       </View>
-      <View accessible style={styles.value}>
+      <View
+        accessible
+        role="group"
+        aria-label={`${headline.value} ${headline.unit}`}
+        style={styles.value}
+      >
         <Text variant="display">{headline.value}</Text>
         <Text color="textSecondary" style={styles.text}>
           {headline.unit}

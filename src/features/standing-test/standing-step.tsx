@@ -93,7 +93,7 @@ export const StandingStep = observer(function StandingStep({
       </ScrollTarget>
       <ReadingProgress session={session} />
       <Text variant="caption" color="textSecondary" isCentered>
-        Tap a reading to correct it.
+        {formMinute === undefined ? 'Tap a reading to correct it.' : SAFETY_ADVICE_TEXT}
         {!hasBackgroundPrompts && '\nKeep the app open to get each prompt.'}
       </Text>
     </SessionLayout>
