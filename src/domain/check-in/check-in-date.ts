@@ -1,7 +1,8 @@
+import { DAYS_PER_WEEK } from '../calendar/calendar-month';
 import { getEarliestEntryDate } from '../entries/entry-time';
 import { formatDate } from '../locale/format-date';
 import type { Locale } from '../locale/locale';
-import { addDays, listDatesInRange, type LocalDate } from '../time/local-date';
+import { countDaysBetween, listDatesInRange, type LocalDate } from '../time/local-date';
 import { combineDateAndTime, getLocalDate, type ZonedTimestamp } from '../time/zoned-timestamp';
 
 const END_OF_DAY_TIME = '23:59';
@@ -21,7 +22,9 @@ export function resolveCheckInTime(
 }
 
 export function formatCheckInQuestion(date: LocalDate, today: LocalDate, locale: Locale): string {
-  if (date === today) return 'How was today?';
-  if (date === addDays(today, -1)) return 'How was yesterday?';
+  const ageDays = countDaysBetween(date, today);
+  if (ageDays === 0) return 'How was today?';
+  if (ageDays === 1) return 'How was yesterday?';
+  if (ageDays >= DAYS_PER_WEEK) return 'How was this day?';
   return `How was ${formatDate(date, 'longWeekday', locale)}?`;
 }

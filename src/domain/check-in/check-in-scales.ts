@@ -5,8 +5,8 @@ import { getSeverityLabel, MAX_SEVERITY } from '../symptoms/severity';
 /** The answers that one row of the check-in offers. */
 export interface CheckInScale {
   steps: readonly number[];
-  /** Explains the scale while the row has no answer. */
-  hint?: string;
+  /** Shown while the row has no answer. */
+  hint: string;
   getLabel: (value: number) => string | undefined;
   /** Returns the value as a screen reader says it, beginning with the number. */
   formatValue: (value: number) => string;
@@ -27,6 +27,7 @@ function formatHours(hours: number): string {
 
 export const SEVERITY_SCALE: CheckInScale = {
   steps: [0, 2, 4, 6, 8, 10],
+  hint: 'Not rated',
   getLabel: getSeverityLabel,
   formatValue: (severity) => `${severity} of ${MAX_SEVERITY}`,
 };

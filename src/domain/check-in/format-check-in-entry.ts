@@ -11,7 +11,9 @@ function formatRatings(ratings: readonly SymptomRating[], context: FormatContext
   }
   return nonzeroRatings
     .sort((left, right) => right.severity - left.severity)
-    .map((rating) => `${context.getSymptomName(rating.symptomId)} ${rating.severity}/${MAX_SEVERITY}`)
+    .map(
+      (rating) => `${context.getSymptomName(rating.symptomId)} ${rating.severity}/${MAX_SEVERITY}`,
+    )
     .join(', ');
 }
 

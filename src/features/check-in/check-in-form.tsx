@@ -55,7 +55,10 @@ export const CheckInForm = observer(function CheckInForm({
       form={form}
       onDelete={entry && (() => entryActions.confirmAndDeleteEntry(entry))}
     >
-      <CheckInDateHeader date={date} onSelectDate={(selectedDate) => void changeDate(selectedDate)} />
+      <CheckInDateHeader
+        date={date}
+        onSelectDate={(selectedDate) => void changeDate(selectedDate)}
+      />
       {ratingsProps.symptoms.length > 0 && <RatingShortcuts date={date} {...ratingsProps} />}
       <FieldError {...form.bindError('symptomRatings')} />
       <SymptomRatingsCard {...ratingsProps} />

@@ -13,6 +13,7 @@ import { useStores } from '../../stores/store-context';
 import { announceMessage } from '../../ui/announce-message';
 import { Button } from '../../ui/button';
 import { ChipRow } from '../../ui/chip-row';
+import { spacing } from '../../ui/tokens';
 
 /** Buttons that rate every listed symptom in one tap. */
 export const RatingShortcuts = observer(function RatingShortcuts({
@@ -56,5 +57,5 @@ export const RatingShortcuts = observer(function RatingShortcuts({
 });
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

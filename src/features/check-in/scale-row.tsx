@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { listScaleOptions, type CheckInScale } from '../../domain/check-in/check-in-scales';
 import type { Tone } from '../../ui/colors';
@@ -7,6 +7,10 @@ import { FieldLabel } from '../../ui/fields/field-label';
 import { NumberGrid } from '../../ui/number-grid';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { useIsStackedLayout } from '../../ui/use-is-stacked-layout';
+
+// Fits the longest value label at 100% text, so that selecting a value does not wrap the line.
+const MIN_CAPTION_WIDTH = 72;
 
 interface ScaleRowProps {
   title: string;
@@ -25,6 +29,10 @@ export function ScaleRow({
   onChange,
 }: ScaleRowProps): ReactNode {
   const [initialValue] = useState(value);
+  const { fontScale } = useWindowDimensions();
+  const captionStyle = useIsStackedLayout()
+    ? styles.stackedCaption
+    : [styles.inlineCaption, { minWidth: MIN_CAPTION_WIDTH * fontScale }];
   const hasValue = value !== undefined;
   return (
     <View style={styles.row}>
@@ -35,6 +43,7 @@ export function ScaleRow({
             variant="caption"
             weight={hasValue ? 'semibold' : 'regular'}
             color={hasValue ? tone : 'textSecondary'}
+            style={captionStyle}
           >
             {hasValue ? scale.getLabel(value) : scale.hint}
           </Text>
@@ -54,4 +63,6 @@ export function ScaleRow({
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs },
+  inlineCaption: { flexGrow: 1, textAlign: 'right' },
+  stackedCaption: { width: '100%' },
 });

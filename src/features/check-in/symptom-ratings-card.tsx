@@ -61,7 +61,7 @@ export function SymptomRatingsCard({
         />
       ))}
       {symptoms.length > 0 ? (
-        <Footnote text="0 is none and 10 is the strongest. A row that you skip stays unknown. Tap a number again to clear it." />
+        <Footnote text="0 is none and 10 is the strongest. Skip any row, or tap a number again to clear it." />
       ) : (
         <EmptyState
           {...KIND_APPEARANCES.symptom}

@@ -66,7 +66,12 @@ export const EpisodeForm = observer(function EpisodeForm({
         <FieldError {...form.bindError('episodeType')} />
       </FieldGroup>
       {episodeType === 'syncope' && (
-        <Banner icon={HeartHandshake} tone="accent" title="After a faint" message={SYNCOPE_NOTICE} />
+        <Banner
+          icon={HeartHandshake}
+          tone="accent"
+          title="After a faint"
+          message={SYNCOPE_NOTICE}
+        />
       )}
       <FieldGroup>
         <FieldLabel title="Position" isOptional />

@@ -13,7 +13,7 @@ import { Icon } from '../../ui/icon';
 import { useSelectionHandler } from '../../ui/selection-feedback';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { radius, spacing } from '../../ui/tokens';
+import { radius } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 const MARKER_SIZE = 12;
@@ -35,7 +35,7 @@ export const CalendarDayCell = observer(function CalendarDayCell({
   const { colors } = useTheme();
   const selectDate = useSelectionHandler(() => onSelectDate(date));
   const day = summarizeCalendarDay(journal.getEntries(date));
-  const { backgroundColor, contentColor } = getDayColors(day, colors);
+  const { tileStyle, contentColor } = getDayColors(day, colors);
   const isToday = date === device.today;
   const dayName = isToday ? 'Today' : formatDate(date, 'longWeekday', device.locale);
   return (
@@ -46,7 +46,7 @@ export const CalendarDayCell = observer(function CalendarDayCell({
       onPress={selectDate}
       style={[styles.ring, { borderColor: isSelected ? colors.accent : 'transparent' }]}
     >
-      <View style={[styles.tile, { backgroundColor }]}>
+      <View style={[styles.tile, tileStyle]}>
         <Text
           variant="compact"
           weight={isToday ? 'bold' : 'regular'}
@@ -81,8 +81,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 56,
     alignItems: 'center',
-    paddingTop: spacing.xxs,
-    paddingBottom: spacing.xs,
+    paddingTop: 1,
+    paddingBottom: 3,
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: radius.field - RING_WIDTH - RING_GAP,
   },
   todayNumber: { textDecorationLine: 'underline' },

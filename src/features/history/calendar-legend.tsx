@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getDayColors } from './calendar-day-colors';
+import { getDayColors, type DayStatus } from './calendar-day-colors';
 import { DAY_MARKER_APPEARANCES } from '../../components/day-marker-appearances';
 import { DAY_MARKER_LABELS, DAY_MARKERS } from '../../domain/calendar/calendar-day';
 import { Icon } from '../../ui/icon';
@@ -9,7 +9,11 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 
-const EXAMPLE_SEVERITY = 6;
+const EXAMPLE_STATUSES: Record<string, DayStatus> = {
+  'Worst symptom': { isLogged: true, worstSeverity: 6 },
+  'Not rated': { isLogged: true, worstSeverity: undefined },
+  'Not logged': { isLogged: false, worstSeverity: undefined },
+};
 
 function LegendItem({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
   return (
@@ -22,14 +26,16 @@ function LegendItem({ label, children }: PropsWithChildren<{ label: string }>): 
   );
 }
 
-function SeveritySwatch({ worstSeverity }: { worstSeverity: number | undefined }): ReactNode {
+function DaySwatch(status: DayStatus): ReactNode {
   const { colors } = useTheme();
-  const { backgroundColor, contentColor } = getDayColors({ isLogged: true, worstSeverity }, colors);
+  const { tileStyle, contentColor } = getDayColors(status, colors);
   return (
-    <View style={[styles.swatch, { backgroundColor }]}>
-      <Text variant="compact" weight="bold" color={contentColor} isCentered>
-        {worstSeverity ?? '–'}
-      </Text>
+    <View style={[styles.swatch, tileStyle]}>
+      {status.isLogged && (
+        <Text variant="compact" weight="bold" color={contentColor} isCentered>
+          {status.worstSeverity ?? '–'}
+        </Text>
+      )}
     </View>
   );
 }
@@ -39,15 +45,11 @@ export function CalendarLegend(): ReactNode {
   return (
     <View aria-hidden style={styles.legend}>
       <View style={styles.row}>
-        <LegendItem label="Worst symptom">
-          <SeveritySwatch worstSeverity={EXAMPLE_SEVERITY} />
-        </LegendItem>
-        <LegendItem label="None">
-          <SeveritySwatch worstSeverity={0} />
-        </LegendItem>
-        <LegendItem label="Not rated">
-          <SeveritySwatch worstSeverity={undefined} />
-        </LegendItem>
+        {Object.entries(EXAMPLE_STATUSES).map(([label, status]) => (
+          <LegendItem key={label} label={label}>
+            <DaySwatch {...status} />
+          </LegendItem>
+        ))}
       </View>
       <View style={styles.row}>
         {DAY_MARKERS.map((marker) => (
@@ -66,10 +68,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
     rowGap: spacing.sm,
   },
   item: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   label: { flexShrink: 1 },
-  swatch: { minWidth: spacing.xl, paddingVertical: spacing.xxs, borderRadius: 6 },
+  swatch: {
+    minWidth: spacing.xl,
+    minHeight: spacing.xl,
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: 6,
+  },
 });

@@ -46,11 +46,7 @@ export const CalendarScreen = observer(function CalendarScreen(): ReactNode {
       title="Calendar"
       headerAction={
         selectedDate !== today && (
-          <IconButton
-            label="Go to today"
-            icon={CalendarCheck}
-            onPress={() => showMonth(today)}
-          />
+          <IconButton label="Go to today" icon={CalendarCheck} onPress={() => showMonth(today)} />
         )
       }
     >
@@ -60,7 +56,11 @@ export const CalendarScreen = observer(function CalendarScreen(): ReactNode {
         <CalendarGrid selectedDate={selectedDate} onSelectDate={showDayEntries} />
         <CalendarLegend />
       </Card>
-      <ScrollTarget key={selectedDate} isRevealedOnMount={isDayPressed && !hasRoomForEntries} style={styles.entries}>
+      <ScrollTarget
+        key={selectedDate}
+        isRevealedOnMount={isDayPressed && !hasRoomForEntries}
+        style={styles.entries}
+      >
         <CalendarDayEntries date={selectedDate} />
       </ScrollTarget>
     </StackScreen>

@@ -1,13 +1,14 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { KIND_APPEARANCES } from '../../components/entry-appearance';
 import { useEntryNavigation } from '../../components/use-entry-navigation';
 import { ENTRY_KIND_LABELS } from '../../domain/entries/entry';
 import { useStores } from '../../stores/store-context';
 import { Button } from '../../ui/button';
+import { Columns } from '../../ui/columns';
 import { spacing } from '../../ui/tokens';
 
 export const CheckInAndEpisodeButtons = observer(function CheckInAndEpisodeButtons(): ReactNode {
@@ -16,7 +17,7 @@ export const CheckInAndEpisodeButtons = observer(function CheckInAndEpisodeButto
   const hasCheckIn = checkIns.findCheckIn(device.today) !== undefined;
   const { icon, tone } = KIND_APPEARANCES.dailyCheckIn;
   return (
-    <View style={styles.row}>
+    <Columns>
       <Button
         title={hasCheckIn ? 'Checked in' : ENTRY_KIND_LABELS.dailyCheckIn}
         label={hasCheckIn ? 'Checked in, edit today’s check-in' : undefined}
@@ -35,11 +36,10 @@ export const CheckInAndEpisodeButtons = observer(function CheckInAndEpisodeButto
         onPress={() => openNewEntry('episode')}
         style={styles.button}
       />
-    </View>
+    </Columns>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });
