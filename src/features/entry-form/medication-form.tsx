@@ -1,11 +1,15 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { DueDoseNote } from './due-dose-note';
 import { EntryFormLayout } from './entry-form-layout';
+import { MedicationOption } from './medication-option';
 import { OptionalFields } from './optional-fields';
 import { useEntryForm } from './use-entry-form';
 import { AddItemButton } from '../../components/forms/add-item-button';
 import { MedicationEditorSheet } from '../../components/medication-editor-sheet';
+import type { CommonFormValues } from '../../domain/entries/entry-form';
+import { formatLastTaken } from '../../domain/medications/format-last-taken';
 import { formatMedication } from '../../domain/medications/medication';
 import {
   DOSE_STATUS_LABELS,
@@ -15,10 +19,11 @@ import {
 import {
   createMedicationFormValues,
   parseMedicationForm,
+  type MedicationFormValues,
 } from '../../domain/medications/medication-form';
+import type { DoseContext } from '../../stores/dose-store';
 import { useStores } from '../../stores/store-context';
 import { Chip } from '../../ui/chip';
-import { ChipRow } from '../../ui/chip-row';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { FieldError } from '../../ui/fields/field-error';
 import { FieldGroup } from '../../ui/fields/field-group';
@@ -33,59 +38,89 @@ export const MedicationForm = observer(function MedicationForm({
   entry,
   initialMedicationId,
 }: MedicationFormProps): ReactNode {
-  const { medications } = useStores();
-  const initialMedication = medications.findItem(initialMedicationId);
+  const { device, doses, medications } = useStores();
+  const initialMedication = medications.findItem(entry?.medicationId ?? initialMedicationId);
+  // Keeps the closing sheet from reporting the dose that it has just saved as already logged.
+  const [savedContext, setSavedContext] = useState<DoseContext>();
+
+  function getDoseContext(values: Pick<MedicationFormValues, 'medicationId'> & CommonFormValues): DoseContext {
+    return savedContext ?? doses.getDoseContext(entry ? undefined : values.medicationId, values.occurredAt);
+  }
+
   const form = useEntryForm({
     entry,
     initialValues: createMedicationFormValues(
       entry ?? { medicationId: initialMedication?.id, dose: initialMedication?.dose },
     ),
-    parseFields: parseMedicationForm,
+    parseFields: (values) => parseMedicationForm(values, getDoseContext(values)),
+    onAdd: (draft) => {
+      const context = getDoseContext(draft);
+      doses.addMedicationEntry(draft);
+      setSavedContext(context);
+    },
   });
   const { values } = form;
-  const selectableMedications = medications.listSelectableItems(entry ? [entry.medicationId] : []);
+  const { dueDose, defaultStatus, isDoseLogged } = getDoseContext(values);
+  const selectableMedications = medications.listSelectableItems(
+    initialMedication ? [initialMedication.id] : [],
+  );
   const doseInput = form.bindText('dose');
 
   function selectMedication(medicationId: string): void {
+    if (medicationId === values.medicationId) return;
     const doseSource =
       medicationId === entry?.medicationId ? entry : medications.findItem(medicationId);
-    form.setFields({ medicationId, dose: doseSource?.dose ?? '' });
+    form.setFields({ medicationId, dose: doseSource?.dose ?? '', isExtraDose: false });
   }
 
   return (
     <EntryFormLayout kind="medication" entry={entry} form={form}>
       <FieldGroup>
-        <ChipRow>
-          {selectableMedications.map(({ id, name, dose }) => (
-            <Chip
-              key={id}
-              title={formatMedication({
-                name,
-                dose: id === values.medicationId ? values.dose : dose,
-              })}
-              tone="medication"
-              isSelected={id === values.medicationId}
-              onPress={() => selectMedication(id)}
-            />
-          ))}
-          <AddItemButton
-            label="Add a medication"
-            isLabelVisible={selectableMedications.length === 0}
-            tone="medication"
-            renderSheet={(onClosed) => (
-              <MedicationEditorSheet onSaved={selectMedication} onClosed={onClosed} />
-            )}
+        {selectableMedications.map(({ id, name, dose, isArchived }) => (
+          <MedicationOption
+            key={id}
+            title={formatMedication({ name, dose: id === values.medicationId ? values.dose : dose })}
+            subtitle={
+              isArchived
+                ? 'Archived'
+                : formatLastTaken(doses.lastTakenEntries.get(id), device.today, device.locale)
+            }
+            isSelected={id === values.medicationId}
+            onPress={() => selectMedication(id)}
           />
-        </ChipRow>
+        ))}
+        <AddItemButton
+          label="Add a medication"
+          isLabelVisible
+          tone="medication"
+          renderSheet={(onClosed) => (
+            <MedicationEditorSheet onSaved={selectMedication} onClosed={onClosed} />
+          )}
+        />
         <FieldError {...form.bindError('medicationId')} />
       </FieldGroup>
       <ChoiceChips
         options={doseStatusSchema.options}
         getTitle={(status) => DOSE_STATUS_LABELS[status]}
-        value={values.doseStatus}
+        value={values.doseStatus ?? defaultStatus}
         tone="medication"
         onSelect={(doseStatus) => form.setFields({ doseStatus })}
       />
+      {dueDose && (
+        <FieldGroup>
+          <DueDoseNote dose={dueDose} />
+          {isDoseLogged && (
+            <Chip
+              role="checkbox"
+              title="This is an extra dose"
+              tone="medication"
+              isSelected={values.isExtraDose}
+              onPress={() => form.setFields({ isExtraDose: !values.isExtraDose })}
+            />
+          )}
+          <FieldError {...form.bindError('isExtraDose')} />
+        </FieldGroup>
+      )}
       <OptionalFields title="Dose and note" form={form} inputs={doseInput.error ? [doseInput] : []}>
         <TextField label="Dose this time" autoCapitalize="none" {...doseInput} />
       </OptionalFields>
