@@ -1,14 +1,22 @@
 import { z } from 'zod';
 
+import { hasErrors, type FormResult } from '../forms/form-result';
+import { validateTextLength } from '../forms/text-field';
+
+const MAX_PATIENT_NAME_LENGTH = 80;
+const MAX_VISIT_QUESTIONS_LENGTH = 1000;
+
 export const reportOptionsSchema = z.object({
-  patientName: z.string().max(80),
-  visitQuestions: z.string().max(1000),
+  patientName: z.string().max(MAX_PATIENT_NAME_LENGTH),
+  visitQuestions: z.string().max(MAX_VISIT_QUESTIONS_LENGTH),
   hasNotes: z.boolean(),
+  /** Covers energy too, which is part of a mood entry. */
   hasMood: z.boolean(),
   hasPatterns: z.boolean(),
 });
 
 export type ReportOptions = z.infer<typeof reportOptionsSchema>;
+type VisitDetails = Pick<ReportOptions, 'patientName' | 'visitQuestions'>;
 
 export const DEFAULT_REPORT_OPTIONS: ReportOptions = {
   patientName: '',
@@ -17,3 +25,22 @@ export const DEFAULT_REPORT_OPTIONS: ReportOptions = {
   hasMood: false,
   hasPatterns: false,
 };
+
+export function parseVisitDetails({
+  patientName,
+  visitQuestions,
+}: VisitDetails): FormResult<VisitDetails, VisitDetails> {
+  const errors = {
+    patientName: validateTextLength(patientName, 'A name', MAX_PATIENT_NAME_LENGTH),
+    visitQuestions: validateTextLength(
+      visitQuestions,
+      'A list of questions',
+      MAX_VISIT_QUESTIONS_LENGTH,
+    ),
+  };
+  if (hasErrors(errors)) return { isValid: false, errors };
+  return {
+    isValid: true,
+    output: { patientName: patientName.trim(), visitQuestions: visitQuestions.trim() },
+  };
+}
