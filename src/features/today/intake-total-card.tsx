@@ -56,7 +56,7 @@ export const IntakeTotalCard = observer(function IntakeTotalCard({
   return (
     <Card style={styles.card}>
       <Touchable
-        label={`${quantityLabel}, ${totalText} ${targetText ? `of ${targetText}` : symbol}, Set target`}
+        label={`${quantityLabel}, ${totalText} ${targetText ? `/ ${targetText}` : symbol}, Set target`}
         onPress={() => router.navigate('/targets')}
         style={styles.summary}
       >
