@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import './preview/preview.css';
+import './preview/switch.css';
 
 import { registerApp } from '../src/register-app';
 import { renderPreviewTools } from './dev-panel/render-preview-tools';
