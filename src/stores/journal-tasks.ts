@@ -23,6 +23,7 @@ export type DataStores = Pick<
   | 'reminders'
   | 'stepTotals'
   | 'deletedSamples'
+  | 'health'
 >;
 
 /** Reads every day of the journal. Entries are newest first. */

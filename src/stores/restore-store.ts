@@ -10,7 +10,7 @@ import {
   type MergeCounts,
   type MergePlan,
 } from '../domain/backup/plan-merge';
-import { runSubtask, type Task } from '../domain/tasks/task';
+import { runSubtask, visitBatches, type Task } from '../domain/tasks/task';
 
 const MAX_BACKUP_SIZE_MEGABYTES = 100;
 
@@ -78,12 +78,11 @@ export class RestoreStore extends OperationStore<RestorePreview | RestoreResult>
 
   /** Plans again, because a health sync can change the journal while the preview is open. */
   private *writeBackup(backup: Backup): Task<RestoreResult> {
-    const { settings, presets, reminders, stepTotals, deletedSamples, feedback } = this.root;
+    const { settings, presets, reminders, feedback } = this.root;
     const plan = yield* runSubtask(0, 0.2, this.buildPlan(backup));
-    deletedSamples.mergeIds(backup.deletedHealthSampleIds);
-    yield* runSubtask(0.2, 1, writeMergePlan(this.root, plan));
+    yield* runSubtask(0.2, 0.9, writeMergePlan(this.root, plan));
+    yield* runSubtask(0.9, 1, this.writeHealthData(backup));
 
-    stepTotals.mergeTotals(backup.stepTotals);
     writeIfChanged(presets, mergeNamedItems(presets.value, backup.presets).items);
     if (isNewerRecord(backup.settings, settings.value)) settings.setValue(backup.settings);
     const mergedReminders = mergeReminders(reminders.value, backup.reminders, plan.idReplacements);
@@ -91,5 +90,16 @@ export class RestoreStore extends OperationStore<RestorePreview | RestoreResult>
       mergedReminders === reminders.value ? 0 : reminders.replaceReminders(mergedReminders);
     feedback.playHaptic('success');
     return { status: 'done', disabledReminderCount, ...countMergeChanges(plan) };
+  }
+
+  private *writeHealthData(backup: Backup): Task {
+    const { deletedSamples, stepTotals, health } = this.root;
+    deletedSamples.mergeIds(backup.deletedHealthSampleIds);
+    const stepTask = visitBatches(backup.stepTotals, (totals) => stepTotals.mergeTotals(totals));
+    yield* runSubtask(0, 0.3, stepTask);
+    const indexTask = visitBatches(backup.entries, (entries) =>
+      health.importedEntries.indexEntries(entries),
+    );
+    yield* runSubtask(0.3, 1, indexTask);
   }
 }

@@ -58,9 +58,9 @@ export function mergeNamedItems<Item extends NamedItem>(
     if (storedVersion) retainedItems.push(storedVersion);
   }
 
-  const items = mergeById(
-    storedItems,
-    incomingItems.map((item) => ({ ...item, id: idReplacements.get(item.id) ?? item.id })),
-  );
-  return { items, idReplacements };
+  // Such a stored version also keeps its `updatedAt`, so that a repeated merge replaces the same ids.
+  const mergedItems = incomingItems
+    .map((item) => ({ ...item, id: idReplacements.get(item.id) ?? item.id }))
+    .filter((item) => !idReplacements.has(item.id));
+  return { items: mergeById(storedItems, mergedItems), idReplacements };
 }

@@ -27,6 +27,20 @@ export interface MergeCounts {
   unchangedCount: number;
 }
 
+function isUneditedSample(entry: Entry): boolean {
+  return entry.source === 'health' && entry.updatedAt === entry.createdAt;
+}
+
+/**
+ * The `updatedAt` of an unedited health sample is only the time of its sync. On a new phone that is
+ * later than any edit in the backup, and it must not win against the user's note.
+ */
+function isNewerEntry(entry: Entry, storedEntry: Entry | undefined): boolean {
+  if (storedEntry && isUneditedSample(entry) !== isUneditedSample(storedEntry))
+    return isUneditedSample(storedEntry);
+  return isNewerRecord(entry, storedEntry);
+}
+
 /** Decides what a restore or an import writes. The later `updatedAt` wins; nothing is deleted. */
 export function* planMerge(incoming: EntriesWithLists, stored: EntriesWithLists): Task<MergePlan> {
   const symptoms = mergeNamedItems(stored.symptoms, incoming.symptoms);
@@ -40,7 +54,7 @@ export function* planMerge(incoming: EntriesWithLists, stored: EntriesWithLists)
     const storedEntry = storedEntriesById.get(entry.id);
     const pair = { entry: replaceReferencedIds(entry, idReplacements), storedEntry };
     const latestEntry = acceptedPairsById.get(entry.id)?.entry ?? storedEntry;
-    if (isNewerRecord(entry, latestEntry)) acceptedPairsById.set(entry.id, pair);
+    if (isNewerEntry(entry, latestEntry)) acceptedPairsById.set(entry.id, pair);
     else rejectedPairs.push(pair);
   }
 

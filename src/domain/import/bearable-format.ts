@@ -104,11 +104,11 @@ function readFactorRow(row: ImportRow, collector: EntryCollector): void {
 }
 
 function readBearableRow(row: ImportRow, collector: EntryCollector): void {
-  const category = row.getText('category').toLowerCase();
+  const category = row.parseKeyword('category');
   if (category === 'symptom') readSymptomRow(row, collector);
-  else if (category === 'meds/supplements') readMedicationRow(row, collector);
+  else if (category === 'medssupplements') readMedicationRow(row, collector);
   else if (category === 'mood' || category === 'energy') readMoodRow(row, category, collector);
-  else if (category === 'sleep quality') readSleepRow(row, collector);
+  else if (category === 'sleepquality') readSleepRow(row, collector);
   else if (FACTOR_CATEGORY_PATTERN.test(category)) readFactorRow(row, collector);
   else throw createUnsupportedRowError(row.getText('category'));
 }

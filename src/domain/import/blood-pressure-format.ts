@@ -1,6 +1,7 @@
+import { cleanCell } from './cell-text';
 import type { EntryCollector } from './entry-collector';
 import type { ImportFormat } from './import-format';
-import { cleanCell, type ImportRow } from './import-row';
+import type { ImportRow } from './import-row';
 import { SkippedRowError } from './skipped-rows';
 import { joinTextParts } from '../entries/entry-text';
 import type { NumberRule } from '../forms/number-field';

@@ -1,5 +1,6 @@
 import { BEARABLE_FORMAT } from './bearable-format';
 import { BLOOD_PRESSURE_FORMAT } from './blood-pressure-format';
+import { toKeyword } from './cell-text';
 import { readCsvRows } from './csv-rows';
 import type { ImportFormat } from './import-format';
 import type { ColumnIndexes } from './import-row';
@@ -19,15 +20,6 @@ export interface HeaderMatch {
   columnIndexes: ColumnIndexes;
   /** Empty if the row is a complete header of `format`. */
   missingLabels: string[];
-}
-
-/** Reduces "SYS (mmHg)", "Sys mmHg" and "sys" to "sys". */
-function normalizeHeaderName(cell: string): string {
-  return cell
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/\(.*?\)|\[.*?\]|[^a-z0-9]/g, '')
-    .replace(/(.)(?:mmhg|bpm)$/, '$1');
 }
 
 function matchColumns(
@@ -57,7 +49,7 @@ export function findHeader(text: string): HeaderMatch | undefined {
   for (const delimiter of DELIMITERS) {
     const { rows } = completeTask(readCsvRows(text.slice(0, HEADER_SEARCH_LENGTH), delimiter));
     for (const [rowIndex, cells] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
-      const headerNames = cells.map(normalizeHeaderName);
+      const headerNames = cells.map(toKeyword);
       for (const format of FORMATS) {
         const match = { format, delimiter, rowIndex, ...matchColumns(headerNames, format) };
         if (match.missingLabels.length === 0) return match;

@@ -4,7 +4,7 @@ import type { Column, ImportRow } from './import-row';
 export interface ImportFormat {
   /** Becomes the `sourceName` of each entry. */
   sourceName: string;
-  /** Header names in order of preference, as `normalizeHeaderName` returns them. */
+  /** Header names in order of preference, as `toKeyword` returns them. */
   columnAliases: readonly (readonly [Column, readonly string[]])[];
   /** A header must have at least one of the `columns` of each requirement. */
   requirements: readonly { label: string; columns: readonly Column[] }[];

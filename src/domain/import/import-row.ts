@@ -1,6 +1,8 @@
+import { cleanCell, toKeyword } from './cell-text';
 import { SkippedRowError } from './skipped-rows';
 import type { RowTime, TimestampReader } from './timestamp-reader';
 import type { NumberRule } from '../forms/number-field';
+import type { Locale } from '../locale/locale';
 import { parseNumber } from '../locale/parse-number';
 
 export type Column =
@@ -25,18 +27,13 @@ export type ColumnIndexes = Partial<Record<Column, number>>;
 /** What all rows of one file share. */
 export interface RowContext {
   columnIndexes: ColumnIndexes;
-  decimalSeparator: string;
+  /** An empty separator is unknown, which makes a number such as "1.500" ambiguous. */
+  separators: Pick<Locale, 'decimalSeparator' | 'groupingSeparator'>;
+  keywordsByText: Map<string, string>;
   timestampReader: TimestampReader;
 }
 
-const EMPTY_CELL_PATTERN = /^(?:[-–—]+|null|n\/a)$/i;
 const INTEGER_OR_EXPONENT_PATTERN = /^\d+(?:(?:\.\d+)?e[+-]?\d{1,2})?$/i;
-
-/** Returns an empty string for an absent cell and for a placeholder such as `-` or `null`. */
-export function cleanCell(cell = ''): string {
-  const text = cell.trim();
-  return EMPTY_CELL_PATTERN.test(text) ? '' : text;
-}
 
 /** Typed access to the cells of one data row. Its parsing methods throw SkippedRowError. */
 export class ImportRow {
@@ -51,6 +48,15 @@ export class ImportRow {
     return index === undefined ? '' : cleanCell(this.cells[index]);
   }
 
+  parseKeyword(column: 'category' | 'name'): string {
+    const text = this.getText(column);
+    if (text === '') throw new SkippedRowError(`No ${column}`);
+    const { keywordsByText } = this.context;
+    const keyword = keywordsByText.get(text) ?? toKeyword(text);
+    keywordsByText.set(text, keyword);
+    return keyword;
+  }
+
   parseTime(timeText = this.getText('time')): RowTime {
     return this.context.timestampReader.readTime(
       this.getText('date') || this.getText('spelledDate'),
@@ -62,8 +68,7 @@ export class ImportRow {
   parseDecimal(text: string, label: string): number {
     if (text === '') throw new SkippedRowError('No value');
     if (INTEGER_OR_EXPONENT_PATTERN.test(text)) return Number(text);
-    const { decimalSeparator } = this.context;
-    const result = parseNumber(text, { decimalSeparator, groupingSeparator: '' });
+    const result = parseNumber(text, this.context.separators);
     if (result.isValid) return result.value;
     const cause = result.failure === 'ambiguous' ? 'could be read two ways' : 'can’t be read';
     throw new SkippedRowError(`${label} ${cause}`, text);

@@ -1,10 +1,11 @@
+import { cleanCell } from './cell-text';
 import { readCsvRows } from './csv-rows';
 import { detectDateOrder, type AmbiguousDate } from './date-order';
 import { DateParser, type DateOrder } from './date-parser';
 import { EntryCollector } from './entry-collector';
 import { findHeader, formatMissingColumns } from './find-header';
 import type { ImportFormat } from './import-format';
-import { cleanCell, ImportRow, type ColumnIndexes, type RowContext } from './import-row';
+import { ImportRow, type ColumnIndexes, type RowContext } from './import-row';
 import type { RatingScale } from './rating-scale';
 import { SkippedRowError, type SkippedRow } from './skipped-rows';
 import { TimestampReader } from './timestamp-reader';
@@ -39,9 +40,15 @@ type ImportResult =
   | { status: 'ambiguousDates'; ambiguousDate: AmbiguousDate }
   | { status: 'invalid'; message: string };
 
-/** Apps write a period in comma-separated files, whatever the phone's locale. */
-function getDecimalSeparator(delimiter: string, locale: string): string {
-  return delimiter !== ',' && new Intl.NumberFormat(locale).format(0.5).includes(',') ? ',' : '.';
+/** Spreadsheets delimit with semicolons where the decimal separator is a comma. */
+function inferSeparators(delimiter: string, locale: string): RowContext['separators'] {
+  const hasDecimalComma = new Intl.NumberFormat(locale).format(0.5).includes(',');
+  if (hasDecimalComma && delimiter === ';')
+    return { decimalSeparator: ',', groupingSeparator: '.' };
+  if (!hasDecimalComma && delimiter !== ';')
+    return { decimalSeparator: '.', groupingSeparator: ',' };
+  // The file and the locale disagree. Apps write a period in comma-delimited files in any locale.
+  return { decimalSeparator: delimiter === ',' ? '.' : '', groupingSeparator: '' };
 }
 
 function* collectEntries(
@@ -114,7 +121,8 @@ export function* parseImportFileInSteps(text: string, options: ImportOptions): T
 
   const context = {
     columnIndexes,
-    decimalSeparator: getDecimalSeparator(delimiter, options.locale),
+    separators: inferSeparators(delimiter, options.locale),
+    keywordsByText: new Map<string, string>(),
     // Without an ambiguous date, both orders give the same result.
     timestampReader: new TimestampReader(dateParser, dateOrder ?? 'dayFirst', options.timeZone),
   };

@@ -76,7 +76,11 @@ export class TimestampReader {
     const { time, seconds, offset } = clockTime;
     const wallClockText = `${date}T${time}:${String(seconds).padStart(2, '0')}`;
     if (offset === 'Z') return createInstantTime(Date.parse(`${wallClockText}Z`), timeZone);
-    if (offset) return { occurredAt: wallClockText + offset, key: wallClockText + offset };
+    if (offset)
+      return {
+        occurredAt: wallClockText + offset,
+        key: String(Date.parse(wallClockText + offset)),
+      };
     const epochMs = resolveWallClockMs(date, time, timeZone) + seconds * MS_PER_SECOND;
     return { occurredAt: toZonedTimestamp(epochMs, timeZone), key: wallClockText };
   }

@@ -31,7 +31,7 @@ const EFFORT_FIELDS = new Map<string, LevelField>([
   ['emotional', 'emotionalEffort'],
 ]);
 // Visible's symptom categories are an open set, so the other categories are the ones listed.
-const UNSUPPORTED_CATEGORY_PATTERN = /^(?:measurement|social|funcap.*|medications?|supplements?|)$/;
+const UNSUPPORTED_CATEGORY_PATTERN = /^(?:measurement|social|funcap.*|medications?|supplements?)$/;
 
 function readCheckInRow(row: ImportRow, category: string, collector: EntryCollector): void {
   const checkIn = collector.getCheckIn(row.parseTime());
@@ -53,8 +53,8 @@ function readCheckInRow(row: ImportRow, category: string, collector: EntryCollec
 }
 
 function readVisibleRow(row: ImportRow, collector: EntryCollector): void {
-  const category = row.getText('category').toLowerCase();
-  if (category === 'measurement' && row.getText('name').toLowerCase() === 'resting hr') {
+  const category = row.parseKeyword('category');
+  if (category === 'measurement' && row.parseKeyword('name') === 'restinghr') {
     const restingHeartRate = row.parseInteger(row.getText('value'), HEART_RATE_RULE);
     collector.addEntry(row.parseTime(), { kind: 'vitals', restingHeartRate });
   } else if (UNSUPPORTED_CATEGORY_PATTERN.test(category)) {

@@ -4,6 +4,8 @@
  */
 export type Task<Result = void> = Generator<number, Result, void>;
 
+const BATCH_ITEM_COUNT = 1000;
+
 export function* visitItems<Item>(
   items: readonly Item[],
   visitItem: (item: Item, index: number) => void,
@@ -12,6 +14,16 @@ export function* visitItems<Item>(
   for (const item of items) {
     visitItem(item, index++);
     yield index / items.length;
+  }
+}
+
+export function* visitBatches<Item>(
+  items: readonly Item[],
+  visitBatch: (batch: Item[]) => void,
+): Task {
+  for (let index = 0; index < items.length; index += BATCH_ITEM_COUNT) {
+    yield index / items.length;
+    visitBatch(items.slice(index, index + BATCH_ITEM_COUNT));
   }
 }
 
