@@ -16,6 +16,7 @@ import {
   createTrailingRange,
   listDatesInRange,
   type DateRange,
+  type LocalDate,
 } from '../domain/time/local-date';
 
 const BATCH_DAY_COUNT = 30;
@@ -95,18 +96,19 @@ export class InsightsStore {
   }
 
   private readDays(): JournalDay[] {
-    const { journal, stepTotals } = this.root;
-    return listDatesInRange(this.patternRange).map((date) => ({
-      entries: journal.getEntries(date),
-      stepCount: stepTotals.findTotal(date)?.stepCount,
-    }));
+    return listDatesInRange(this.patternRange).map((date) => this.readDay(date));
   }
 
-  /** Fills the journal's partition cache in batches. */
+  private readDay(date: LocalDate): JournalDay {
+    const { journal, stepTotals } = this.root;
+    return { entries: journal.getEntries(date), stepCount: stepTotals.findTotal(date)?.stepCount };
+  }
+
+  /** Fills the partition caches in batches. */
   private async preloadDays(): Promise<void> {
     for (const [dayIndex, date] of listDatesInRange(this.patternRange).entries()) {
       if (dayIndex % BATCH_DAY_COUNT === 0) await yieldToEventLoop();
-      this.root.journal.getEntries(date);
+      this.readDay(date);
     }
   }
 

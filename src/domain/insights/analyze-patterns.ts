@@ -13,6 +13,7 @@ import type { LocalDate } from '../time/local-date';
 export const PATTERN_DAY_COUNT = 90;
 
 export interface FactorCoverage extends Pick<Factor, 'id' | 'kind' | 'name'> {
+  hasPattern: boolean;
   /** The outcomes that were tested against this factor and showed no pattern. */
   inconclusiveOutcomeNames: string[];
   /** The least number of further days that would permit a test. 0 if the factor was tested. */
@@ -52,6 +53,7 @@ function summarizeCoverage(
     id,
     kind,
     name,
+    hasPattern: patterns.length > 0,
     inconclusiveOutcomeNames: outcomes
       .filter((outcome) => testedComparisons.some(({ outcomeId }) => outcomeId === outcome.id))
       .filter((outcome) => !patterns.some(({ outcomeId }) => outcomeId === outcome.id))
@@ -69,8 +71,9 @@ export function analyzePatterns(
 ): PatternAnalysis {
   const factors = buildFactors(days, targets, context);
   const outcomes = buildOutcomes(days, context);
-  const comparisons = listComparisons({ startDate, factors, outcomes });
-  const patterns = selectPatterns(comparisons, startDate);
+  const series = { startDate, factors, outcomes };
+  const comparisons = listComparisons(series);
+  const patterns = selectPatterns(series, comparisons);
   return {
     patterns: patterns.map((pattern) =>
       formatPattern(

@@ -1,25 +1,24 @@
+import { mode, pairs, sum } from 'd3-array';
+
 const MAX_AUTOCORRELATION = 0.95;
 
 /**
- * Estimates the AR(1) coefficient from the residuals of consecutive days, within [0, 0.95].
- * Residuals from a fitted mean and trend underestimate it by about (2 + 4 phi) / n.
+ * Estimates the one-day AR(1) coefficient, within [0, 0.95], from the adjacent residuals that are
+ * the most common number of days apart. Residuals from a fitted mean and trend underestimate a
+ * correlation r by about (2 + 4r) / n.
  */
 export function estimateAutocorrelation(
   residuals: readonly number[],
   dayIndexes: readonly number[],
 ): number {
-  let productSum = 0;
-  let squareSum = 0;
-  for (let index = 1; index < residuals.length; index++) {
-    if (dayIndexes[index] !== (dayIndexes[index - 1] ?? NaN) + 1) continue;
-    const residual = residuals[index] ?? 0;
-    const previousResidual = residuals[index - 1] ?? 0;
-    productSum += residual * previousResidual;
-    squareSum += (residual * residual + previousResidual * previousResidual) / 2;
-  }
+  const gaps = pairs(dayIndexes, (previousIndex, dayIndex) => dayIndex - previousIndex);
+  const modalGap = mode(gaps);
+  const residualPairs = pairs(residuals).filter((_, index) => gaps[index] === modalGap);
+  const productSum = sum(residualPairs, ([left, right]) => left * right);
+  const squareSum = sum(residualPairs, ([left, right]) => (left * left + right * right) / 2);
   const correlation = squareSum > 0 ? productSum / squareSum : 0;
   const bias = (2 + 4 * correlation) / residuals.length;
-  return Math.min(MAX_AUTOCORRELATION, Math.max(0, correlation + bias));
+  return Math.min(MAX_AUTOCORRELATION, Math.max(0, correlation + bias) ** (1 / modalGap));
 }
 
 /**

@@ -1,6 +1,8 @@
 import { createWhiteningTransform, estimateAutocorrelation } from './autocorrelation';
 import type { Comparison } from './comparisons';
 import { fitLeastSquares, type LeastSquaresFit } from './least-squares';
+import type { Series } from './series';
+import { getWeekday, type LocalDate } from '../time/local-date';
 
 /** Keeps the t statistic of an exact fit from being a ratio of two rounding errors. */
 const MIN_STANDARD_ERROR = 1e-6;
@@ -33,31 +35,44 @@ function computeStandardError(
   return Math.max(Math.sqrt(classicalVariance), Math.sqrt(robustVariance), MIN_STANDARD_ERROR);
 }
 
+/** Returns a constant, a linear trend and, unless it would be constant too, a weekend term. */
+function buildCalendarPredictors(dayIndexes: number[], startDate: LocalDate): number[][] {
+  const startWeekday = getWeekday(startDate);
+  const weekendValues = dayIndexes.map((dayIndex) => {
+    const weekday = (startWeekday + dayIndex) % 7;
+    return Number(weekday === 0 || weekday === 6);
+  });
+  const predictors = [dayIndexes.map(() => 1), dayIndexes];
+  if (weekendValues.includes(0) && weekendValues.includes(1)) predictors.push(weekendValues);
+  return predictors;
+}
+
 /**
- * Regresses the outcome on the factor, a constant, a linear trend and a weekend term, with AR(1)
- * errors. `startWeekday` is the weekday of day index 0, with 0 for Sunday. Returns undefined if the
- * factor is collinear with the other terms.
+ * Uses every logged day of `outcome` and no factor. A multi-day factor that matches the outcome by
+ * chance would absorb part of the autocorrelation and so inflate its own significance.
+ */
+export function estimateOutcomeAutocorrelation({ values }: Series, startDate: LocalDate): number {
+  const dayIndexes = values.flatMap((value, dayIndex) => (value === null ? [] : dayIndex));
+  const loggedValues = values.filter((value) => value !== null);
+  const fit = fitLeastSquares(buildCalendarPredictors(dayIndexes, startDate), loggedValues);
+  return fit ? estimateAutocorrelation(fit.residuals, dayIndexes) : 0;
+}
+
+/**
+ * Regresses the outcome on the factor and the calendar predictors, with AR(1) errors. Returns
+ * undefined if the factor is collinear with the calendar predictors.
  */
 export function estimateEffect(
   { dayIndexes, factorValues, outcomeValues }: Comparison,
-  startWeekday: number,
+  autocorrelation: number,
+  startDate: LocalDate,
 ): EffectEstimate | undefined {
-  const weekendValues = dayIndexes.map((dayIndex): number => {
-    const weekday = (startWeekday + dayIndex) % 7;
-    return weekday === 0 || weekday === 6 ? 1 : 0;
-  });
-  const predictors = [factorValues, dayIndexes.map(() => 1), dayIndexes];
-  if (weekendValues.includes(0) && weekendValues.includes(1)) predictors.push(weekendValues);
-
-  const ordinaryFit = fitLeastSquares(predictors, outcomeValues);
-  if (!ordinaryFit) return undefined;
-  const autocorrelation = estimateAutocorrelation(ordinaryFit.residuals, dayIndexes);
+  const predictors = [factorValues, ...buildCalendarPredictors(dayIndexes, startDate)];
   const whitenValues = createWhiteningTransform(autocorrelation, dayIndexes);
   const fit = fitLeastSquares(predictors.map(whitenValues), whitenValues(outcomeValues));
   if (!fit) return undefined;
 
-  // The autocorrelation is one more estimated parameter.
-  const degreesOfFreedom = dayIndexes.length - predictors.length - 1;
+  const degreesOfFreedom = dayIndexes.length - predictors.length;
   return {
     effect: fit.coefficient,
     standardError: computeStandardError(fit, degreesOfFreedom),

@@ -1,6 +1,6 @@
 import { findCheckIn, type JournalDay } from './journal-day';
 import type { FactorSeries } from './series';
-import { selectSplitThreshold } from './split-threshold';
+import { splitDays } from './split-days';
 import type { Entry } from '../entries/entry';
 import type { FormatContext } from '../entries/entry-text';
 import { computeDailyTotals } from '../intake/daily-totals';
@@ -45,22 +45,14 @@ function toIndicator(isPresent: boolean | undefined): number | null {
   return isPresent === undefined ? null : Number(isPresent);
 }
 
-function splitAtThreshold(
-  amounts: readonly (number | undefined)[],
-  threshold: number,
-): (number | null)[] {
-  return amounts.map((amount) => (amount === undefined ? null : Number(amount >= threshold)));
-}
-
 function splitAmounts(
   amounts: readonly (number | undefined)[],
   target: number,
   formatThreshold: (threshold: number) => string,
 ): Pick<Factor, 'values' | 'presentText' | 'absentText'> {
-  const loggedAmounts = amounts.filter((amount) => amount !== undefined);
-  const threshold = selectSplitThreshold(loggedAmounts, target);
+  const { threshold, values } = splitDays(amounts, target);
   return {
-    values: splitAtThreshold(amounts, threshold),
+    values,
     presentText: `${formatThreshold(threshold)} or more`,
     absentText: `less than ${formatThreshold(threshold)}`,
   };
@@ -131,7 +123,7 @@ function buildExertionFactors(days: readonly JournalDay[]): Factor[] {
         kind: 'effort',
         name,
         presentText: `more ${name.toLowerCase()}`,
-        values: splitAtThreshold(levels, MIN_HIGH_LEVEL),
+        values: splitDays(levels, MIN_HIGH_LEVEL).values,
       };
     }),
     {
@@ -145,15 +137,14 @@ function buildExertionFactors(days: readonly JournalDay[]): Factor[] {
 }
 
 function buildSleepFactor(days: readonly JournalDay[]): Factor {
+  const levels = days.map((day) => findCheckIn(day)?.sleepQuality);
+  const betterSleepValues = splitDays(levels, MIN_HIGH_LEVEL).values;
   return {
     id: 'sleep',
     kind: 'sleep',
     name: 'Sleep',
     presentText: 'worse sleep',
-    values: days.map((day) => {
-      const sleepQuality = findCheckIn(day)?.sleepQuality;
-      return sleepQuality === undefined ? null : Number(sleepQuality < MIN_HIGH_LEVEL);
-    }),
+    values: betterSleepValues.map((value) => (value === null ? null : 1 - value)),
   };
 }
 

@@ -2,11 +2,12 @@ import { least, mean } from 'd3-array';
 import { studentt } from 'jstat';
 
 import { listComparisons, type Comparison } from './comparisons';
-import { estimateEffect } from './estimate-effect';
-import type { JournalSeries } from './series';
+import { estimateEffect, estimateOutcomeAutocorrelation } from './estimate-effect';
+import type { JournalSeries, Series } from './series';
 import { groupItems } from '../lists/group-items';
-import { addDays, getWeekday, type LocalDate } from '../time/local-date';
+import { addDays, type LocalDate } from '../time/local-date';
 
+/** Below the 5% target for false patterns, because the p-values are approximate. */
 const FAMILY_WISE_ERROR_RATE = 0.04;
 const CONFIDENCE_LEVEL = 0.95;
 /** The displayed group means must show at least this fraction of the adjusted effect. */
@@ -15,6 +16,8 @@ const MIN_UNADJUSTED_RATIO = 0.5;
 export interface DayGroup {
   /** The dates of the outcome, oldest first. */
   dates: LocalDate[];
+  /** The outcome on each of `dates`. */
+  values: number[];
   mean: number;
 }
 
@@ -38,18 +41,21 @@ function summarizeGroup(
   startDate: LocalDate,
 ): DayGroup {
   const isInGroup = (_: number, index: number): boolean => factorValues[index] === factorValue;
+  const values = outcomeValues.filter(isInGroup);
   return {
     dates: dayIndexes.filter(isInGroup).map((dayIndex) => addDays(startDate, dayIndex)),
-    mean: mean(outcomeValues.filter(isInGroup)) ?? NaN,
+    values,
+    mean: mean(values) ?? NaN,
   };
 }
 
 function testComparison(
   comparison: Comparison,
+  autocorrelation: number,
   startDate: LocalDate,
   significanceLevel: number,
 ): Pattern | undefined {
-  const estimate = estimateEffect(comparison, getWeekday(startDate));
+  const estimate = estimateEffect(comparison, autocorrelation, startDate);
   if (!estimate) return undefined;
   const { effect, standardError, degreesOfFreedom } = estimate;
   const pValue = 2 * studentt.sf(Math.abs(effect) / standardError, degreesOfFreedom);
@@ -71,21 +77,34 @@ function testComparison(
   };
 }
 
+/** Keeps the lag with the smallest p-value for each factor. `patterns` share one outcome. */
+function selectStrongestLags(patterns: readonly Pattern[]): Pattern[] {
+  return [...groupItems(patterns, ({ factorId }) => factorId).values()].flatMap(
+    (factorPatterns) => least(factorPatterns, ({ pValue }) => pValue) ?? [],
+  );
+}
+
 /** Tests the comparisons that have enough days, with a Bonferroni correction over all of them. */
 export function selectPatterns(
+  { startDate, outcomes }: JournalSeries,
   comparisons: readonly Comparison[],
-  startDate: LocalDate,
 ): Pattern[] {
   const testableComparisons = comparisons.filter(({ missingDayCount }) => missingDayCount === 0);
+  const comparisonsByOutcomeId = groupItems(testableComparisons, ({ outcomeId }) => outcomeId);
   const significanceLevel = FAMILY_WISE_ERROR_RATE / testableComparisons.length;
-  const patternsByPair = groupItems(
-    testableComparisons.flatMap(
-      (comparison) => testComparison(comparison, startDate, significanceLevel) ?? [],
-    ),
-    ({ factorId, outcomeId }) => JSON.stringify([factorId, outcomeId]),
-  );
-  return [...patternsByPair.values()]
-    .flatMap((patterns) => least(patterns, ({ pValue }) => pValue) ?? [])
+
+  function testOutcome(outcome: Series): Pattern[] {
+    const outcomeComparisons = comparisonsByOutcomeId.get(outcome.id);
+    if (!outcomeComparisons) return [];
+    const autocorrelation = estimateOutcomeAutocorrelation(outcome, startDate);
+    return outcomeComparisons.flatMap(
+      (comparison) =>
+        testComparison(comparison, autocorrelation, startDate, significanceLevel) ?? [],
+    );
+  }
+
+  return outcomes
+    .flatMap((outcome) => selectStrongestLags(testOutcome(outcome)))
     .sort((left, right) => left.pValue - right.pValue);
 }
 
@@ -94,5 +113,5 @@ export function selectPatterns(
  * docs/insights-method.md describes the method.
  */
 export function findPatterns(series: JournalSeries): Pattern[] {
-  return selectPatterns(listComparisons(series), series.startDate);
+  return selectPatterns(series, listComparisons(series));
 }

@@ -1,6 +1,8 @@
 import type { Factor, FactorKind } from './factors';
 import type { DayGroup, Pattern } from './find-patterns';
 import type { Outcome, OutcomeKind } from './outcomes';
+import { deriveId } from '../ids';
+import { formatNumber } from '../locale/format-number';
 import type { Locale } from '../locale/locale';
 import { MAX_MOOD_RATING } from '../mood/mood-entry';
 import { MAX_SEVERITY } from '../symptoms/severity';
@@ -21,6 +23,8 @@ export interface FormattedGroup {
   label: string;
   /** The dates of the outcome, oldest first. */
   dates: readonly LocalDate[];
+  /** The outcome on each of `dates`: "Fatigue 7/10". */
+  valueTexts: readonly string[];
   /** "7.1" or "43" */
   meanText: string;
   /** "/10" or "%" */
@@ -30,6 +34,7 @@ export interface FormattedGroup {
 }
 
 export interface FormattedPattern {
+  /** A UUID, so that a route parameter carries no trigger name. */
   id: string;
   factorKind: FactorKind;
   outcomeKind: OutcomeKind;
@@ -52,6 +57,11 @@ function isRateOutcome(outcome: Outcome): boolean {
 export function formatOutcomeValue(value: number, outcome: Outcome, locale: Locale): string {
   if (isRateOutcome(outcome)) return (value * 100).toFixed(0);
   return value.toFixed(1).replace('.', locale.decimalSeparator);
+}
+
+function formatDayValue(value: number, outcome: Outcome, locale: Locale): string {
+  if (isRateOutcome(outcome)) return value === 1 ? 'In a crash' : 'No crash';
+  return `${outcome.name} ${formatNumber(value, locale, 1)}/${OUTCOME_SCALES[outcome.kind].max}`;
 }
 
 function formatChange({ effect }: Pattern, outcome: Outcome): string {
@@ -92,15 +102,16 @@ export function formatPattern(
   locale: Locale,
 ): FormattedPattern {
   const { max } = OUTCOME_SCALES[outcome.kind];
-  const formatGroup = ({ dates, mean }: DayGroup, conditionText?: string): FormattedGroup => ({
+  const formatGroup = ({ dates, values, mean }: DayGroup, conditionText?: string): FormattedGroup => ({
     label: formatGroupLabel(conditionText, pattern.lagDays),
     dates,
+    valueTexts: values.map((value) => formatDayValue(value, outcome, locale)),
     meanText: formatOutcomeValue(mean, outcome, locale),
     unitText: isRateOutcome(outcome) ? '%' : `/${max}`,
     scaleFraction: mean / max,
   });
   return {
-    id: `${factor.id}/${outcome.id}`,
+    id: deriveId(`pattern/${outcome.id}/${factor.id}`),
     factorKind: factor.kind,
     outcomeKind: outcome.kind,
     lagDays: pattern.lagDays,

@@ -1,0 +1,1 @@
+export { ComparedScreen as default } from '../../../features/insights/compared-screen';

@@ -1,0 +1,1 @@
+export { PatternDaysScreen as default } from '../../../features/insights/pattern-days-screen';

@@ -1,0 +1,50 @@
+import { useRouter } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import { useEffect, type ReactNode } from 'react';
+
+import { FirstEntryCard } from './first-entry-card';
+import { InsightsLoader } from './insights-loader';
+import { PatternList } from './pattern-list';
+import { TimeOfDaySection } from './time-of-day-section';
+import { TriggerSection } from './trigger-section';
+import { WeeklySection } from './weekly-section';
+import { CorruptDataBanner } from '../../components/corrupt-data-banner';
+import { PATTERN_DAY_COUNT } from '../../domain/insights/analyze-patterns';
+import { useStores } from '../../stores/store-context';
+import { IconButton } from '../../ui/icon-button';
+import { StackScreen } from '../../ui/screen/stack-screen';
+import { SectionHeader } from '../../ui/section-header';
+
+export function InsightsScreen(): ReactNode {
+  const router = useRouter();
+  const { insights } = useStores();
+  // Otherwise the next visit would begin with an outdated snapshot.
+  useEffect(() => () => insights.clearInsights(), [insights]);
+
+  return (
+    <StackScreen
+      title="Insights"
+      headerAction={
+        <IconButton
+          label="How insights work"
+          icon={Info}
+          onPress={() => router.navigate('/insights/method')}
+        />
+      }
+    >
+      <CorruptDataBanner />
+      <SectionHeader title="Patterns in your journal" caption={`Last ${PATTERN_DAY_COUNT} days`} />
+      <InsightsLoader>
+        {({ patternAnalysis, weeklyComparisons, symptomCounts }) => (
+          <>
+            <PatternList analysis={patternAnalysis} />
+            {weeklyComparisons.length === 0 && patternAnalysis.pairedDayCount === 0 && <FirstEntryCard />}
+            <WeeklySection comparisons={weeklyComparisons} />
+            <TriggerSection symptomCounts={symptomCounts} />
+            <TimeOfDaySection symptomCounts={symptomCounts} />
+          </>
+        )}
+      </InsightsLoader>
+    </StackScreen>
+  );
+}
