@@ -35,8 +35,12 @@ defineScreenState('trends-activity-and-imported', SAMPLE_TRENDS, async (app) => 
   await heading.evaluate((element) => element.scrollIntoView());
 });
 
-defineScreenState('trends-position-filter', EMPTY_TRENDS, (app) => app.pressButton(/^All positions/));
-defineScreenState('trends-symptom-selector', EMPTY_TRENDS, (app) => app.pressButton(/choose a symptom$/));
+defineScreenState('trends-position-filter', EMPTY_TRENDS, (app) =>
+  app.pressButton(/^All positions/),
+);
+defineScreenState('trends-symptom-selector', EMPTY_TRENDS, (app) =>
+  app.pressButton(/choose a symptom$/),
+);
 
 defineScreenState('trends-longest-name', EMPTY_TRENDS, async (app) => {
   await app.pressButton('Log Dizziness');

@@ -40,7 +40,9 @@ test('keeps the default symptom when the range grows', () => {
 });
 
 test('defaults to an older symptom if none was rated in the last 30 days', () => {
-  const entries = [createEntryFixture('symptom', { symptomId: FATIGUE_ID, occurredAt: OLD_TIMESTAMP })];
+  const entries = [
+    createEntryFixture('symptom', { symptomId: FATIGUE_ID, occurredAt: OLD_TIMESTAMP }),
+  ];
 
   expect(computeTrend('symptom', entries, { dayCount: 90 }).title).toBe('Fatigue');
 });

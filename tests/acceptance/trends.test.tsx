@@ -10,7 +10,9 @@ describe('check 11: Trends empty state', () => {
 
     await openTab('Trends');
 
-    expect(screen.getByRole('group', { name: /^Heart rate:/ })).toHaveTextContent(/^Not enough data/);
+    expect(screen.getByRole('group', { name: /^Heart rate:/ })).toHaveTextContent(
+      /^Not enough data/,
+    );
     expect(screen.queryByRole('img', { name: /^Heart rate chart/ })).not.toBeOnTheScreen();
   });
 

@@ -9,11 +9,7 @@ export function createJanuaryTimestamp(dayOfMonth: number, time = '08:00') {
   return `2027-01-0${dayOfMonth}T${time}:00-08:00`;
 }
 
-export function createVitalsFixture(
-  fields: Partial<VitalsEntry>,
-  dayOfMonth = 9,
-  time = '08:00',
-) {
+export function createVitalsFixture(fields: Partial<VitalsEntry>, dayOfMonth = 9, time = '08:00') {
   return createEntryFixture('vitals', {
     occurredAt: createJanuaryTimestamp(dayOfMonth, time),
     ...fields,

@@ -21,26 +21,43 @@ const FRAME = { width: 313.5, height: 127.5, fontSize: 10 };
 
 /** Each reading is `[dayOfMonth, heartRate]`, at noon. */
 function layoutReadings(readings, range = WEEK_RANGE) {
-  const entries = readings.map(([dayOfMonth, heartRate]) => createVitalsFixture({ heartRate }, dayOfMonth, '12:00'));
+  const entries = readings.map(([dayOfMonth, heartRate]) =>
+    createVitalsFixture({ heartRate }, dayOfMonth, '12:00'),
+  );
   const chart = buildHeartRateChart(entries, range);
   return { series: chart.seriesList[0], layout: layoutChart(chart, FRAME, US_LOCALE) };
 }
 
 test('draws a constant value as a flat line in the middle of the plot', () => {
-  const { series, layout } = layoutReadings([[3, 70], [4, 70]]);
+  const { series, layout } = layoutReadings([
+    [3, 70],
+    [4, 70],
+  ]);
 
   expect(buildLinePath(series, layout)).toBe('M26,57.5L66,57.5');
 });
 
 test('spaces points in proportion to time and starts a subpath after a gap', () => {
-  const { series, layout } = layoutReadings([[3, 70], [4, 70], [9, 70]]);
+  const { series, layout } = layoutReadings([
+    [3, 70],
+    [4, 70],
+    [9, 70],
+  ]);
 
   expect(buildLinePath(series, layout)).toBe('M26,57.5L66,57.5M266,57.5Z');
 });
 
 test('breaks the segmented curve at a gap', () => {
-  const { series } = layoutReadings([[3, 70], [4, 80], [8, 90], [9, 60]]);
-  const generatePath = line((point) => point.dayOffset, (point) => point.value);
+  const { series } = layoutReadings([
+    [3, 70],
+    [4, 80],
+    [8, 90],
+    [9, 60],
+  ]);
+  const generatePath = line(
+    (point) => point.dayOffset,
+    (point) => point.value,
+  );
 
   const path = generatePath.curve(createSegmentedCurve(series))(series.points);
 
@@ -48,7 +65,13 @@ test('breaks the segmented curve at a gap', () => {
 });
 
 test('spans the band from the daily maximum to the daily minimum', () => {
-  const { series, layout } = layoutReadings([[3, 60], [3, 140]], MONTH_RANGE);
+  const { series, layout } = layoutReadings(
+    [
+      [3, 60],
+      [3, 140],
+    ],
+    MONTH_RANGE,
+  );
 
   expect(buildBandPath(series, layout)).toBe('M225.333,7.5L225.333,107.5Z');
 });
@@ -65,13 +88,20 @@ test('extends the value axis to a target above the data', () => {
 
 test('marks only the isolated days of a long series', () => {
   const dates = [...listDatesInRange(MONTH_RANGE).slice(0, 20), '2027-01-05'];
-  const series = buildSeries(dates.map((date) => ({ date, value: 70 })), MONTH_RANGE, 'break');
+  const series = buildSeries(
+    dates.map((date) => ({ date, value: 70 })),
+    MONTH_RANGE,
+    'break',
+  );
 
   expect(listMarkedPoints(series)).toMatchObject([{ date: '2027-01-05' }]);
 });
 
 test('keeps the line of any readings inside the plot', () => {
-  const readingArbitrary = fc.tuple(fc.integer({ min: 3, max: 9 }), fc.integer({ min: 25, max: 250 }));
+  const readingArbitrary = fc.tuple(
+    fc.integer({ min: 3, max: 9 }),
+    fc.integer({ min: 25, max: 250 }),
+  );
 
   fc.assert(
     fc.property(fc.array(readingArbitrary, { minLength: 2 }), (readings) => {

@@ -35,10 +35,11 @@ export interface ChartLayout {
   targetY: number | undefined;
 }
 
-function listTickValues({ seriesList, fixedTicks, isDailyTotal, target }: TrendChart): number[] {
+function listTickValues(chart: TrendChart): number[] {
+  const { seriesList, fixedTicks, isDailyTotal, hasZeroBaseline, target } = chart;
   if (fixedTicks) return fixedTicks;
   const values = seriesList.flatMap(({ summary }) => (summary ? [summary.min, summary.max] : []));
-  if (isDailyTotal) values.push(0);
+  if (isDailyTotal || hasZeroBaseline) values.push(0);
   if (target !== undefined) values.push(target);
   const [minValue = 0, maxValue = 0] = extent(values);
   return computeValueTicks(minValue, maxValue);
@@ -68,7 +69,10 @@ export function layoutChart(chart: TrendChart, frame: ChartFrame, locale: Locale
     xScale,
     yScale,
     dateTicks: dateTicks.map((tick) => ({ ...tick, x: xScale(tick.dayOffset) })),
-    valueTicks: tickValues.map((value) => ({ y: yScale(value), label: formatNumber(value, locale) })),
+    valueTicks: tickValues.map((value) => ({
+      y: yScale(value),
+      label: formatNumber(value, locale),
+    })),
     targetY: chart.target === undefined ? undefined : yScale(chart.target),
   };
 }

@@ -1,14 +1,14 @@
 import { cumsum } from 'd3-array';
 import type { CurveFactory } from 'd3-shape';
 
-import { SERIES_CURVE } from './series-paths';
+import { getSeriesCurve } from './series-paths';
 import type { Series } from '../trends/series';
 
 /** Returns a d3 curve for all points of a series that starts a new subpath at each segment. */
-export function createSegmentedCurve({ segments }: Series): CurveFactory {
-  const startIndices = new Set(cumsum(segments, (segment) => segment.length));
+export function createSegmentedCurve(series: Series): CurveFactory {
+  const startIndices = new Set(cumsum(series.segments, (segment) => segment.length));
   return (context) => {
-    const curve = SERIES_CURVE(context);
+    const curve = getSeriesCurve(series)(context);
     let pointIndex = 0;
     return {
       areaStart: () => curve.areaStart(),

@@ -1,4 +1,4 @@
-import { area, curveMonotoneX, line } from 'd3-shape';
+import { area, curveLinear, curveMonotoneX, line, type CurveFactory } from 'd3-shape';
 
 import type { ChartLayout } from './chart-layout';
 import type { Series, SeriesPoint } from '../trends/series';
@@ -6,20 +6,25 @@ import type { Series, SeriesPoint } from '../trends/series';
 const MAX_MARKED_POINT_COUNT = 14;
 const MAX_MARKED_READING_COUNT = 70;
 
-/** Monotone interpolation is smooth and never overshoots a recorded value. */
-export const SERIES_CURVE = curveMonotoneX;
+/**
+ * Monotone interpolation is smooth and never overshoots a recorded value. A sparse series has
+ * straight lines, because a curve would suggest values on its unlogged days.
+ */
+export function getSeriesCurve({ isSparse }: Series): CurveFactory {
+  return isSparse ? curveLinear : curveMonotoneX;
+}
 
 /** Returns SVG path data with one subpath per segment. */
-export function buildLinePath({ segments }: Series, { xScale, yScale }: ChartLayout): string {
+export function buildLinePath(series: Series, { xScale, yScale }: ChartLayout): string {
   const generatePath = line<SeriesPoint>(
     (point) => xScale(point.dayOffset),
     (point) => yScale(point.value),
-  ).curve(SERIES_CURVE);
-  return segments.map((segment) => generatePath(segment)).join('');
+  ).curve(getSeriesCurve(series));
+  return series.segments.map((segment) => generatePath(segment)).join('');
 }
 
 function buildFillPath(
-  { segments }: Series,
+  series: Series,
   { xScale, yScale }: ChartLayout,
   getLowerValue: (point: SeriesPoint) => number,
 ): string {
@@ -27,8 +32,8 @@ function buildFillPath(
     (point) => xScale(point.dayOffset),
     (point) => yScale(getLowerValue(point)),
     (point) => yScale(point.max),
-  ).curve(SERIES_CURVE);
-  return segments.map((segment) => generatePath(segment)).join('');
+  ).curve(getSeriesCurve(series));
+  return series.segments.map((segment) => generatePath(segment)).join('');
 }
 
 export function hasBand({ points }: Series): boolean {
@@ -49,10 +54,14 @@ export function buildAreaPath(series: Series, layout: ChartLayout): string {
   return buildFillPath(series, layout, () => 0);
 }
 
-/** Returns the points that are drawn as dots: all if they fit, otherwise those without a line. */
-export function listMarkedPoints({ points, segments, isSparse }: Series): SeriesPoint[] {
-  const hasReadings = points.some(({ time }) => time !== undefined);
+/** Returns the points that no solid line passes through. */
+export function listIsolatedPoints({ points, segments, isSparse }: Series): SeriesPoint[] {
+  return isSparse ? points : segments.filter((segment) => segment.length === 1).flat();
+}
+
+/** Returns the points that are drawn as dots: all if they fit, otherwise the isolated ones. */
+export function listMarkedPoints(series: Series): SeriesPoint[] {
+  const hasReadings = series.points.some(({ time }) => time !== undefined);
   const maxCount = hasReadings ? MAX_MARKED_READING_COUNT : MAX_MARKED_POINT_COUNT;
-  if (isSparse || points.length <= maxCount) return points;
-  return segments.filter((segment) => segment.length === 1).flat();
+  return series.points.length <= maxCount ? series.points : listIsolatedPoints(series);
 }

@@ -38,7 +38,16 @@ function buildValues(trendId, input) {
 }
 
 test('omits the optional trends of an empty journal', () => {
-  expect(listTrendIds({})).toEqual(['heartRate', 'symptom', 'bloodPressure', 'fluid', 'salt', 'mood', 'sdnn', 'vo2']);
+  expect(listTrendIds({})).toEqual([
+    'heartRate',
+    'symptom',
+    'bloodPressure',
+    'fluid',
+    'salt',
+    'mood',
+    'sdnn',
+    'vo2',
+  ]);
 });
 
 describe('heart rate', () => {
@@ -54,7 +63,9 @@ describe('heart rate', () => {
   });
 
   test('filters by position', () => {
-    expect(buildValues('heartRate', { entries, position: 'standing' })).toEqual({ 'Heart rate': [110] });
+    expect(buildValues('heartRate', { entries, position: 'standing' })).toEqual({
+      'Heart rate': [110],
+    });
   });
 
   test('charts the imported resting heart rate separately', () => {
@@ -127,7 +138,10 @@ describe('salt and fluid', () => {
 
     const [chart] = buildCharts(trendId, { entries, settings });
 
-    expect(chart).toMatchObject({ ...expectedFields, seriesList: [{ points: [{ value: expectedTotal }] }] });
+    expect(chart).toMatchObject({
+      ...expectedFields,
+      seriesList: [{ points: [{ value: expectedTotal }] }],
+    });
   });
 
   test('has no target line for a target of 0', () => {
@@ -178,7 +192,10 @@ test('charts the maximum rise of each standing test that has a standing reading'
     { minute: 1, heartRate: 95, symptomIds: [] },
     { minute: 3, heartRate: 104, symptomIds: [] },
   ];
-  const entries = [createEntryFixture('standingTest', { readings }), createEntryFixture('standingTest')];
+  const entries = [
+    createEntryFixture('standingTest', { readings }),
+    createEntryFixture('standingTest'),
+  ];
 
   expect(buildValues('standingRise', { entries })).toEqual({ 'Standing test rise': [34] });
 });

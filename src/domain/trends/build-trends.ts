@@ -19,12 +19,7 @@ import type { StepTotal } from '../health/step-total';
 import type { Settings } from '../settings/settings';
 import type { Symptom } from '../symptoms/symptom';
 import type { DateRange } from '../time/local-date';
-import {
-  HRV_RULE,
-  hrvMethodSchema,
-  type HrvMethod,
-  type Position,
-} from '../vitals/measurements';
+import { HRV_RULE, hrvMethodSchema, type HrvMethod, type Position } from '../vitals/measurements';
 
 export type TrendId =
   | 'heartRate'

@@ -32,13 +32,29 @@ test.each([
 test('formats a daily mean with its range', () => {
   const chart = buildHeartRateChart(HEART_RATE_ENTRIES, MONTH_RANGE);
 
-  expect(formatLatestText(chart)).toEqual({ value: '92', unit: 'bpm (72–112)', caption: 'Thu, Jan 7 · average' });
+  expect(formatLatestText(chart)).toEqual({
+    value: '92',
+    unit: 'bpm (72–112)',
+    caption: 'Thu, Jan 7 · average',
+  });
 });
 
 test('formats a reading in the locale', () => {
   const chart = buildVo2Chart([createVitalsFixture({ vo2: 31.5 }, 7, '17:30')], WEEK_RANGE);
 
-  expect(formatLatestText(chart, GERMAN_LOCALE)).toEqual({ value: '31,5', unit: 'ml/kg/min', caption: 'Do., 7. Jan., 17:30' });
+  expect(formatLatestText(chart, GERMAN_LOCALE)).toEqual({
+    value: '31,5',
+    unit: 'ml/kg/min',
+    caption: 'Do., 7. Jan., 17:30',
+  });
+});
+
+test('names the position of a reading', () => {
+  const entries = [createVitalsFixture({ heartRate: 108, position: 'standing' })];
+
+  expect(formatLatestText(buildHeartRateChart(entries, WEEK_RANGE)).caption).toMatch(
+    / · standing$/,
+  );
 });
 
 test('lists all readings of the same minute', () => {
@@ -47,7 +63,9 @@ test('lists all readings of the same minute', () => {
     createVitalsFixture({ systolic: 96, diastolic: 70 }),
   ];
 
-  expect(formatLatestText(buildBloodPressureChart(entries, WEEK_RANGE)).value).toBe('118/76, 96/70');
+  expect(formatLatestText(buildBloodPressureChart(entries, WEEK_RANGE)).value).toBe(
+    '118/76, 96/70',
+  );
 });
 
 test('shows a dash for a series without a value at the cursor', () => {

@@ -3,6 +3,7 @@ import { greatest, least, range } from 'd3-array';
 import { formatChartNumber } from './format-trend';
 import type { Series, SeriesPoint } from './series';
 import type { TrendChart } from './trend-chart';
+import { joinTextParts } from '../entries/entry-text';
 import { formatRelativeDate, formatTime } from '../locale/format-date';
 import type { Locale } from '../locale/locale';
 import type { LocalDate } from '../time/local-date';
@@ -14,7 +15,7 @@ interface CursorText {
   value: string;
   /** "bpm (72–112)". */
   unit: string;
-  /** "Thu, Jan 7 · average" or "Today, 9:12 AM". */
+  /** "Thu, Jan 7 · average" or "Today, 9:12 AM · standing". */
   caption: string;
 }
 
@@ -66,7 +67,9 @@ export function formatCursorText(
   const dateText = formatRelativeDate(cursorPoint.date, today, locale);
 
   if (cursorPoint.time) {
-    return { value, unit, caption: `${dateText}, ${formatTime(cursorPoint.time, locale)}` };
+    const timeText = `${dateText}, ${formatTime(cursorPoint.time, locale)}`;
+    const positions = new Set(points.flatMap((point) => point.position ?? []));
+    return { value, unit, caption: joinTextParts([timeText, [...positions].join(', ')]) };
   }
   if (chart.isDailyTotal) return { value, unit, caption: `${dateText} · total` };
   if (points.every(({ min, max }) => min === max)) return { value, unit, caption: dateText };

@@ -35,7 +35,11 @@ export function formatChartDescription(chart: TrendChart, locale: Locale): strin
 }
 
 /** States what `charts`, which have at most one value each, contain. */
-export function formatInsufficientData(charts: readonly TrendChart[], today: LocalDate, locale: Locale): string {
+export function formatInsufficientData(
+  charts: readonly TrendChart[],
+  today: LocalDate,
+  locale: Locale,
+): string {
   const chart = charts.find(hasAnyData);
   const point = chart && findLatestPoint(chart);
   if (!chart || !point) return 'Nothing in this range';

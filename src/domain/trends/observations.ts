@@ -6,7 +6,8 @@ import { groupItems } from '../lists/group-items';
 import { getLocalTime } from '../time/zoned-timestamp';
 
 export function createObservation(entry: Entry, value: number): Observation {
-  return { date: getEntryDate(entry), time: getLocalTime(entry.occurredAt), value };
+  const position = entry.kind === 'vitals' ? entry.position : undefined;
+  return { date: getEntryDate(entry), time: getLocalTime(entry.occurredAt), value, position };
 }
 
 /** Skips the entries for which `getValue` returns undefined. */

@@ -66,6 +66,6 @@ export function buildToleranceChart(entries: readonly Entry[], range: DateRange)
   const observations = listObservations(entries, (entry) =>
     entry.kind === 'exercise' ? entry.tolerance : undefined,
   ).map(({ date, value }) => ({ date, value }));
-  const series = buildSeries(observations, range, 'joinIfSparse');
+  const series = buildSeries(observations, range, 'join');
   return createRatingChart('Tolerance', TOLERANCE_SCALE, range, series);
 }

@@ -32,7 +32,13 @@ test('summarizes the readings, not the daily means', () => {
 
   const { summary } = buildSeries(observations, MONTH_RANGE, 'break');
 
-  expect(summary).toEqual({ average: 80, min: 60, max: 110, loggedDayCount: 2, observationCount: 3 });
+  expect(summary).toEqual({
+    average: 80,
+    min: 60,
+    max: 110,
+    loggedDayCount: 2,
+    observationCount: 3,
+  });
 });
 
 test('has no summary without observations', () => {

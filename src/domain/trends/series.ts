@@ -4,6 +4,7 @@ import { groupItems } from '../lists/group-items';
 import { MS_PER_DAY } from '../time/duration';
 import { countDaysBetween, type DateRange, type LocalDate } from '../time/local-date';
 import type { LocalTime } from '../time/zoned-timestamp';
+import type { Position } from '../vitals/measurements';
 
 const MAX_UNAGGREGATED_DAY_COUNT = 7;
 
@@ -12,6 +13,7 @@ export interface Observation {
   date: LocalDate;
   time?: LocalTime;
   value: number;
+  position?: Position;
 }
 
 /** One observation, or the mean, minimum and maximum of one day's observations. */
@@ -32,9 +34,9 @@ export interface SeriesSummary {
 
 /**
  * How a line treats unlogged days. `break` leaves a gap, `join` crosses them with a dashed line, and
- * `joinIfSparse` joins only if most logged days are not consecutive.
+ * `joinIfSparse` joins only if most logged days are not consecutive. `noLine` connects no points.
  */
-export type GapPolicy = 'break' | 'join' | 'joinIfSparse';
+export type GapPolicy = 'break' | 'join' | 'joinIfSparse' | 'noLine';
 
 export interface Series {
   /** In ascending order of `dayOffset`. */
@@ -62,7 +64,22 @@ function computeDayOffset(range: DateRange, date: LocalDate, time: LocalTime = '
   return (Date.parse(`${date}T${time}:00Z`) - Date.parse(range.startDate)) / MS_PER_DAY;
 }
 
-function splitAtUnloggedDays(points: readonly SeriesPoint[]): SeriesPoint[][] {
+function createObservationPoint(observation: Observation, range: DateRange): SeriesPoint {
+  const { date, time, value } = observation;
+  return { ...observation, dayOffset: computeDayOffset(range, date, time), min: value, max: value };
+}
+
+function createDailyPoint(
+  date: LocalDate,
+  observations: readonly Observation[],
+  range: DateRange,
+): SeriesPoint {
+  const { average, min, max } = summarizeValues(observations);
+  return { date, dayOffset: computeDayOffset(range, date), value: average, min, max };
+}
+
+function splitIntoSegments(points: readonly SeriesPoint[], gapPolicy: GapPolicy): SeriesPoint[][] {
+  if (gapPolicy === 'noLine') return points.map((point) => [point]);
   const segments: SeriesPoint[][] = [];
   let previousDayIndex = -Infinity;
   for (const point of points) {
@@ -95,15 +112,9 @@ export function buildSeries(
   }
   const observationsByDate = groupItems(observations, ({ date }) => date);
   const isDaily = isAggregatedRange(range) || observations.every(({ time }) => !time);
-  const points: SeriesPoint[] = isDaily
-    ? [...observationsByDate].map(([date, dayObservations]) => {
-        const { average, min, max } = summarizeValues(dayObservations);
-        return { date, dayOffset: computeDayOffset(range, date), value: average, min, max };
-      })
-    : observations.map(({ date, time, value }) => {
-        const dayOffset = computeDayOffset(range, date, time);
-        return { date, time, dayOffset, value, min: value, max: value };
-      });
+  const points = isDaily
+    ? [...observationsByDate].map(([date, group]) => createDailyPoint(date, group, range))
+    : observations.map((observation) => createObservationPoint(observation, range));
   points.sort((left, right) => left.dayOffset - right.dayOffset);
 
   const isSparse =
@@ -111,7 +122,7 @@ export function buildSeries(
     (gapPolicy === 'joinIfSparse' && hasMostlyGaps([...observationsByDate.keys()]));
   return {
     points,
-    segments: isSparse ? [points] : splitAtUnloggedDays(points),
+    segments: isSparse ? [points] : splitIntoSegments(points, gapPolicy),
     isSparse,
     summary: {
       ...summarizeValues(observations),

@@ -1,5 +1,5 @@
 import { listObservations, sumByDate } from './observations';
-import { buildSeries, type Observation } from './series';
+import { buildSeries, type GapPolicy, type Observation } from './series';
 import type { TrendChart } from './trend-chart';
 import type { Entry } from '../entries/entry';
 import type { StepTotal } from '../health/step-total';
@@ -11,6 +11,7 @@ function buildTotalChart(
   unit: string,
   range: DateRange,
   dailyTotals: readonly Observation[],
+  gapPolicy: GapPolicy = 'break',
 ): TrendChart {
   return {
     title,
@@ -18,7 +19,7 @@ function buildTotalChart(
     axisLabel: unit,
     fractionDigits: 0,
     range,
-    seriesList: [{ name: title, ...buildSeries(dailyTotals, range, 'break') }],
+    seriesList: [{ name: title, ...buildSeries(dailyTotals, range, gapPolicy) }],
     isDailyTotal: true,
   };
 }
@@ -69,7 +70,7 @@ export function buildExerciseChart(entries: readonly Entry[], range: DateRange):
   const durations = listObservations(entries, (entry) =>
     entry.kind === 'exercise' ? entry.durationMinutes : undefined,
   );
-  return buildTotalChart('Exercise', 'min', range, sumByDate(durations));
+  return buildTotalChart('Exercise', 'min', range, sumByDate(durations), 'noLine');
 }
 
 export function buildStepsChart(stepTotals: readonly StepTotal[], range: DateRange): TrendChart {

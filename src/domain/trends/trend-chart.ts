@@ -20,7 +20,8 @@ export interface TrendChart {
   seriesList: NamedSeries[];
   /** The ticks of a rating scale. Without them, the value axis fits the data. */
   fixedTicks?: number[];
-  /** The value axis of daily totals starts at 0. */
+  /** Extends the value axis to 0, as `isDailyTotal` also does. */
+  hasZeroBaseline?: boolean;
   isDailyTotal?: boolean;
   target?: number;
 }

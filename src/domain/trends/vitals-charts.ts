@@ -72,7 +72,10 @@ export function buildBloodPressureChart(entries: readonly Entry[], range: DateRa
   };
 }
 
-export function buildRestingHeartRateChart(entries: readonly Entry[], range: DateRange): TrendChart {
+export function buildRestingHeartRateChart(
+  entries: readonly Entry[],
+  range: DateRange,
+): TrendChart {
   return buildVitalsChart(entries, range, {
     label: 'Resting heart rate',
     unit: HEART_RATE_RULE.unit,
@@ -113,5 +116,6 @@ export function buildStandingRiseChart(entries: readonly Entry[], range: DateRan
     fractionDigits: 0,
     range,
     seriesList: [{ name: title, ...buildSeries(observations, range, 'join') }],
+    hasZeroBaseline: true,
   };
 }

@@ -15,7 +15,13 @@ interface CardDropdownProps extends PropsWithChildren {
 }
 
 /** A borderless dropdown button for the header of a card. */
-export function CardDropdown({ label, color, isExpanded, onPress, children }: CardDropdownProps): ReactNode {
+export function CardDropdown({
+  label,
+  color,
+  isExpanded,
+  onPress,
+  children,
+}: CardDropdownProps): ReactNode {
   return (
     <Touchable label={label} aria-expanded={isExpanded} onPress={onPress} style={styles.button}>
       {children}
@@ -25,5 +31,11 @@ export function CardDropdown({ label, color, isExpanded, onPress, children }: Ca
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingVertical: spacing.sm,
+  },
 });

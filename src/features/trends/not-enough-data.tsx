@@ -14,7 +14,11 @@ import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { useIsStackedLayout } from '../../ui/use-is-stacked-layout';
 
-export const NotEnoughData = observer(function NotEnoughData({ trend }: { trend: Trend }): ReactNode {
+export const NotEnoughData = observer(function NotEnoughData({
+  trend,
+}: {
+  trend: Trend;
+}): ReactNode {
   const { device, entrySheet } = useStores();
   const { openNewEntry } = useEntryNavigation();
   const isStacked = useIsStackedLayout();

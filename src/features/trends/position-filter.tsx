@@ -33,7 +33,7 @@ export const PositionFilter = observer(function PositionFilter(): ReactNode {
           title="Filter by position"
           appearance={KIND_APPEARANCES.vitals}
           options={OPTIONS}
-          getTitle={(option) => OPTION_TITLES[option]}
+          getTitle={(option) => (option === 'all' ? 'All' : POSITION_LABELS[option])}
           value={selectedOption}
           onSelect={(option) =>
             trends.updateSelection({ position: option === 'all' ? undefined : option })

@@ -9,7 +9,11 @@ import { useStores } from '../../stores/store-context';
 import { CardTitle } from '../../ui/card-title';
 
 /** The title of the symptom card, which selects the charted symptom. */
-export const SymptomSelector = observer(function SymptomSelector({ trend }: { trend: Trend }): ReactNode {
+export const SymptomSelector = observer(function SymptomSelector({
+  trend,
+}: {
+  trend: Trend;
+}): ReactNode {
   const { trends, symptoms, formatContext } = useStores();
   const [isOpen, setIsOpen] = useState(false);
 

@@ -47,6 +47,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  heading: { justifyContent: 'center', minHeight: MIN_TARGET_SIZE, maxWidth: '100%' },
+  heading: {
+    justifyContent: 'center',
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    paddingVertical: spacing.sm,
+  },
   body: { gap: spacing.md },
 });

@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChartPlot } from './chart/chart-plot';
@@ -17,7 +17,7 @@ const STACKED_CHART_HEIGHT = 116;
 
 export function TrendCharts({ trend }: { trend: Trend }): ReactNode {
   const { tone } = TREND_APPEARANCES[trend.id];
-  const drawnCharts = trend.charts.filter(hasEnoughData);
+  const drawnCharts = useMemo(() => trend.charts.filter(hasEnoughData), [trend]);
   const omittedCharts = trend.charts.filter((chart) => !hasEnoughData(chart));
   const cursor = useChartCursor(drawnCharts);
   const height = drawnCharts.length > 1 ? STACKED_CHART_HEIGHT : SINGLE_CHART_HEIGHT;

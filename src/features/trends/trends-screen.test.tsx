@@ -95,7 +95,9 @@ test('labels the target line in the user’s unit', async () => {
     createEntryFixture('intake', { fluidMl: 500, occurredAt: createJanuaryTimestamp(dayOfMonth) }),
   );
 
-  await renderTrends(entries, ({ settings }) => settings.updateSettings({ fluidUnit: 'oz', fluidTargetMl: 2957 }));
+  await renderTrends(entries, ({ settings }) =>
+    settings.updateSettings({ fluidUnit: 'oz', fluidTargetMl: 2957 }),
+  );
 
   expect(screen.getByText('Target 100 oz')).toBeOnTheScreen();
 });

@@ -45,8 +45,8 @@ export const ChartLayers = memo(function ChartLayers({
   return (
     <>
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-        {chart.seriesList.map((series) => (
-          <SeriesFill key={series.name} series={series} layout={layout} tone={tone} />
+        {styledSeries.map((seriesProps) => (
+          <SeriesFill key={seriesProps.series.name} layout={layout} {...seriesProps} />
         ))}
         <Path d={buildGridPath(layout)} stroke={colors.outline} strokeOpacity={0.25} />
         {targetY !== undefined && (
@@ -57,8 +57,8 @@ export const ChartLayers = memo(function ChartLayers({
           />
         )}
       </Svg>
-      {styledSeries.map(({ series, seriesStyle }) => (
-        <SeriesLine key={series.name} series={series} layout={layout} seriesStyle={seriesStyle} />
+      {styledSeries.map((seriesProps) => (
+        <SeriesLine key={seriesProps.series.name} layout={layout} {...seriesProps} />
       ))}
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         {styledSeries.flatMap(({ series, seriesStyle }) =>

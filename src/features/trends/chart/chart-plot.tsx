@@ -46,13 +46,10 @@ export const ChartPlot = observer(function ChartPlot({
   const frame = useChartFrame(height);
   const layout = useMemo(() => layoutChart(chart, frame, locale), [chart, frame, locale]);
   const description = useMemo(() => formatChartDescription(chart, locale), [chart, locale]);
-  const gesture = useCursorGesture({
-    onDrag: ({ x }) => cursor.selectPoint(layout.xScale.invert(x)),
-    onTap: ({ x }) => cursor.togglePoint(layout.xScale.invert(x)),
-  });
+  const gesture = useCursorGesture(cursor, layout);
   const layerProps = { chart, frame, layout, tone };
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View accessible role="img" aria-label={description} style={{ height: frame.height }}>
         <View aria-hidden style={styles.layers}>
           <ChartLayers {...layerProps} />

@@ -39,7 +39,10 @@ export const ChartSummary = observer(function ChartSummary({
       {seriesList.map((series, seriesIndex) => (
         <View key={series.name} style={styles.series}>
           {seriesList.length > 1 && (
-            <LegendItem title={series.name} {...getSeriesStyle(series, seriesIndex, tone, colors)} />
+            <LegendItem
+              title={series.name}
+              {...getSeriesStyle(series, seriesIndex, tone, colors)}
+            />
           )}
           <SummaryStatistics series={series} chart={chart} locale={locale} />
         </View>

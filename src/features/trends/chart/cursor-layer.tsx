@@ -18,7 +18,13 @@ interface CursorLayerProps {
   tone: Tone;
 }
 
-export function CursorLayer({ cursorPoint, chart, frame, layout, tone }: CursorLayerProps): ReactNode {
+export function CursorLayer({
+  cursorPoint,
+  chart,
+  frame,
+  layout,
+  tone,
+}: CursorLayerProps): ReactNode {
   const { colors } = useTheme();
   const x = layout.xScale(cursorPoint.dayOffset);
   return (

@@ -13,7 +13,13 @@ interface LegendItemProps extends Partial<SeriesStyle> {
   title: string;
 }
 
-export function LegendItem({ title, color, lineWidth, dashPattern, marker }: LegendItemProps): ReactNode {
+export function LegendItem({
+  title,
+  color,
+  lineWidth,
+  dashPattern,
+  marker,
+}: LegendItemProps): ReactNode {
   return (
     <View style={styles.row}>
       <View aria-hidden>

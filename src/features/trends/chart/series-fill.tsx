@@ -1,55 +1,73 @@
 import { useId, type ReactNode } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import type { ChartLayout } from '../../../domain/charts/chart-layout';
-import { buildAreaPath, buildBandPath, hasBand } from '../../../domain/charts/series-paths';
-import type { Series } from '../../../domain/trends/series';
-import type { Tone } from '../../../ui/colors';
-import { useTheme } from '../../../ui/theme';
+import type { SeriesProps } from './series-style';
+import {
+  buildAreaPath,
+  buildBandPath,
+  hasBand,
+  listIsolatedPoints,
+} from '../../../domain/charts/series-paths';
+import type { SeriesPoint } from '../../../domain/trends/series';
 
-const BAND_STROKE_WIDTH = 4;
-const STEM_WIDTH = 4;
+const MIN_COLUMN_WIDTH = 2.5;
+const MAX_COLUMN_WIDTH = 6.5;
 
-interface SeriesFillProps {
-  series: Series;
-  layout: ChartLayout;
-  tone: Tone;
+interface ColumnsProps extends SeriesProps {
+  getLowerValue: (point: SeriesPoint) => number;
 }
 
-/** The area between each day's minimum and maximum. */
-export function SeriesBand({ series, layout, tone }: SeriesFillProps): ReactNode {
-  const tint = useTheme().colors[`${tone}Tint`];
-  if (!hasBand(series)) return null;
+/** The fill of an isolated day has no width, so a column replaces it. */
+function IsolatedColumns({ series, layout, seriesStyle, getLowerValue }: ColumnsProps): ReactNode {
+  const { xScale, yScale } = layout;
+  const dayWidth = xScale(1) - xScale(0);
+  const subpaths = listIsolatedPoints(series).map(
+    (point) => `M${xScale(point.dayOffset)},${yScale(point.max)}V${yScale(getLowerValue(point))}`,
+  );
+  if (subpaths.length === 0) return null;
   return (
     <Path
-      d={buildBandPath(series, layout)}
-      fill={tint}
-      stroke={tint}
-      strokeWidth={BAND_STROKE_WIDTH}
-      strokeLinejoin="round"
+      d={subpaths.join('')}
+      stroke={seriesStyle.color}
+      strokeOpacity={0.28}
+      strokeWidth={dayWidth > MAX_COLUMN_WIDTH ? MAX_COLUMN_WIDTH : MIN_COLUMN_WIDTH}
+      strokeLinecap="round"
     />
   );
 }
 
-/** The area under daily totals. An isolated day has a stem instead. */
-export function SeriesArea({ series, layout, tone }: SeriesFillProps): ReactNode {
-  const { colors } = useTheme();
+/** The area between each day's minimum and maximum. */
+export function SeriesBand(props: SeriesProps): ReactNode {
+  const { series, layout, seriesStyle } = props;
+  if (!hasBand(series)) return null;
+  return (
+    <>
+      <Path
+        d={buildBandPath(series, layout)}
+        fill={seriesStyle.bandColor}
+        stroke={seriesStyle.bandColor}
+        strokeWidth={seriesStyle.lineWidth}
+        strokeLinejoin="round"
+      />
+      <IsolatedColumns {...props} getLowerValue={(point) => point.min} />
+    </>
+  );
+}
+
+/** The area under daily totals. */
+export function SeriesArea(props: SeriesProps): ReactNode {
+  const { series, layout, seriesStyle } = props;
   const gradientId = useId();
-  const isolatedSegments = series.segments.filter((segment) => segment.length === 1);
   return (
     <>
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors[tone]} stopOpacity={0.26} />
-          <Stop offset="1" stopColor={colors[tone]} stopOpacity={0.03} />
+          <Stop offset="0" stopColor={seriesStyle.color} stopOpacity={0.26} />
+          <Stop offset="1" stopColor={seriesStyle.color} stopOpacity={0.03} />
         </LinearGradient>
       </Defs>
       <Path d={buildAreaPath(series, layout)} fill={`url(#${gradientId})`} />
-      <Path
-        d={buildAreaPath({ ...series, segments: isolatedSegments }, layout)}
-        stroke={colors[`${tone}Tint`]}
-        strokeWidth={STEM_WIDTH}
-      />
+      <IsolatedColumns {...props} getLowerValue={() => 0} />
     </>
   );
 }

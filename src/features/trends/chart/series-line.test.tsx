@@ -22,7 +22,10 @@ test.each([
 ])('with reduced motion %s, the path has %j', async (isMotionReduced, expectedProps) => {
   jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
   const renderPath = jest.spyOn(LineChart, 'Path');
-  const entries = [createVitalsFixture({ heartRate: 70 }, 8), createVitalsFixture({ heartRate: 90 })];
+  const entries = [
+    createVitalsFixture({ heartRate: 70 }, 8),
+    createVitalsFixture({ heartRate: 90 }),
+  ];
   const chart = buildHeartRateChart(entries, WEEK_RANGE);
   const [series] = chart.seriesList;
 

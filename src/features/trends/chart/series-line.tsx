@@ -2,26 +2,18 @@ import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { LineChart } from 'react-native-wagmi-charts';
 
-import type { SeriesStyle } from './series-style';
-import type { ChartLayout } from '../../../domain/charts/chart-layout';
+import type { SeriesProps } from './series-style';
 import { createSegmentedCurve } from '../../../domain/charts/segmented-curve';
 import { buildLinePath } from '../../../domain/charts/series-paths';
-import type { Series } from '../../../domain/trends/series';
 import { ANIMATION_DURATION_MS } from '../../../ui/tokens';
 
 /** LineChart subtracts this from `height`, for its own cursor labels. */
 const WAGMI_RESERVED_HEIGHT = 40;
 
-interface SeriesLineProps {
-  series: Series;
-  layout: ChartLayout;
-  seriesStyle: SeriesStyle;
-}
-
-export function SeriesLine({ series, layout, seriesStyle }: SeriesLineProps): ReactNode {
+export function SeriesLine({ series, layout, seriesStyle }: SeriesProps): ReactNode {
   const isAnimated = !useReducedMotion();
   const { plot, xScale, yScale } = layout;
-  if (series.points.length < 2) return null;
+  if (series.segments.every((segment) => segment.length === 1)) return null;
   return (
     <LineChart.Provider
       // Without a remount, LineChart morphs the previous path, which detaches it from the band.

@@ -1,4 +1,4 @@
-import { use, useEffect, useState } from 'react';
+import { use, useCallback, useEffect, useState } from 'react';
 
 import { findNearestPoint, listPoints } from '../../../domain/trends/chart-cursor';
 import type { SeriesPoint } from '../../../domain/trends/series';
@@ -23,14 +23,20 @@ export function useChartCursor(charts: readonly TrendChart[]): ChartCursor {
     if (selectedPoint) playFeedback?.();
   }, [selectedPoint, playFeedback]);
 
-  function selectPoint(dayOffset: number): void {
-    setSelectedPoint(findNearestPoint(charts, dayOffset));
-  }
+  const selectPoint = useCallback(
+    (dayOffset: number) => setSelectedPoint(findNearestPoint(charts, dayOffset)),
+    [charts],
+  );
 
-  function togglePoint(dayOffset: number): void {
-    const nearestPoint = findNearestPoint(charts, dayOffset);
-    setSelectedPoint(nearestPoint === point ? undefined : nearestPoint);
-  }
+  const togglePoint = useCallback(
+    (dayOffset: number) => {
+      const nearestPoint = findNearestPoint(charts, dayOffset);
+      setSelectedPoint((previousPoint) =>
+        previousPoint === nearestPoint ? undefined : nearestPoint,
+      );
+    },
+    [charts],
+  );
 
   return { point, selectPoint, togglePoint };
 }
