@@ -7,16 +7,30 @@ import type { HealthReading } from '../../src/domain/health/health-reading';
 import { MS_PER_SECOND } from '../../src/domain/time/duration';
 import type { HealthAvailability } from '../../src/services/health-service';
 import type { FakeServices } from '../fakes/create-fake-services';
-import { addHrvSample, replaceRestingHeartRate, writeWatchHistory } from '../sample-data/sample-watch';
+import {
+  addHrvSample,
+  replaceRestingHeartRate,
+  writeWatchHistory,
+} from '../sample-data/sample-watch';
 
-const AVAILABILITY_TITLES = { available: 'Available', updateRequired: 'Needs update', unavailable: 'None' };
+const AVAILABILITY_TITLES = {
+  available: 'Available',
+  updateRequired: 'Needs update',
+  unavailable: 'None',
+};
 const LISTED_READING_COUNT = 8;
 
 function formatReading(reading: HealthReading): string {
-  return reading.type === 'heartRate' ? `${reading.heartRate} bpm` : `${reading.systolic}/${reading.diastolic}`;
+  return reading.type === 'heartRate'
+    ? `${reading.heartRate} bpm`
+    : `${reading.systolic}/${reading.diastolic}`;
 }
 
-export const HealthSection = observer(function HealthSection({ services }: { services: FakeServices }): ReactNode {
+export const HealthSection = observer(function HealthSection({
+  services,
+}: {
+  services: FakeServices;
+}): ReactNode {
   const { state, database } = services.health;
   const writtenReadings = database.value.readings.slice(-LISTED_READING_COUNT);
 
@@ -71,7 +85,9 @@ export const HealthSection = observer(function HealthSection({ services }: { ser
       <div className="button-row">
         <button onClick={() => addHrvSample(services)}>Add HRV sample</button>
         <button onClick={() => writeWatchHistory(services)}>Add watch history</button>
-        <button onClick={() => replaceRestingHeartRate(services)}>Replace resting heart rate</button>
+        <button onClick={() => replaceRestingHeartRate(services)}>
+          Replace resting heart rate
+        </button>
       </div>
       <p>Written by the app: {writtenReadings.map(formatReading).join(', ') || 'nothing'}</p>
     </PanelSection>

@@ -1,7 +1,11 @@
 import type { FakeAppLifecycle } from './fake-app-lifecycle';
 import { FakeState } from './fake-state';
 import type { HealthAccess } from '../../src/domain/health/health-connection';
-import { APPLE_HEALTH, HEALTH_CONNECT, type HealthProvider } from '../../src/domain/health/health-provider';
+import {
+  APPLE_HEALTH,
+  HEALTH_CONNECT,
+  type HealthProvider,
+} from '../../src/domain/health/health-provider';
 import { writeTypeSchema, type HealthReading } from '../../src/domain/health/health-reading';
 import type { HealthSample, ReadType, SampleType } from '../../src/domain/health/health-sample';
 import type { LocalDate } from '../../src/domain/time/local-date';
@@ -119,9 +123,13 @@ export class FakeHealthService implements HealthService {
     await this.simulateWrite();
     const isOverLimit = 'systolic' in reading && reading.systolic > MAX_HEALTH_CONNECT_SYSTOLIC;
     if (this.provider === HEALTH_CONNECT && isOverLimit) throw new RejectedReadingError(reading);
-    const storedReading = this.database.value.readings.find(({ syncId }) => syncId === reading.syncId);
+    const storedReading = this.database.value.readings.find(
+      ({ syncId }) => syncId === reading.syncId,
+    );
     if (storedReading && storedReading.version >= version) return;
-    this.database.updateValue({ readings: [...this.listOtherReadings(reading), { ...reading, version }] });
+    this.database.updateValue({
+      readings: [...this.listOtherReadings(reading), { ...reading, version }],
+    });
   }
 
   async deleteReading(reading: HealthReading): Promise<void> {
@@ -134,7 +142,11 @@ export class FakeHealthService implements HealthService {
   }
 
   answerPrompt(isAllowed: boolean): void {
-    this.state.updateValue({ isPromptAnswered: true, isReadAllowed: isAllowed, isWriteAllowed: isAllowed });
+    this.state.updateValue({
+      isPromptAnswered: true,
+      isReadAllowed: isAllowed,
+      isWriteAllowed: isAllowed,
+    });
     this.promptState.updateValue({ isOpen: false });
     this.resolvePrompt?.();
   }
@@ -149,7 +161,9 @@ export class FakeHealthService implements HealthService {
   }
 
   setStepCount(date: LocalDate, stepCount: number): void {
-    this.database.updateValue({ stepCounts: { ...this.database.value.stepCounts, [date]: stepCount } });
+    this.database.updateValue({
+      stepCounts: { ...this.database.value.stepCounts, [date]: stepCount },
+    });
   }
 
   private appendChanges(addedChanges: readonly Omit<SampleChange, 'sequenceNumber'>[]): void {
@@ -177,6 +191,8 @@ export class FakeHealthService implements HealthService {
   private simulateWrite(): Promise<void> {
     const { isWriteAllowed, isWriteFailing } = this.state.value;
     if (isWriteAllowed && !isWriteFailing) return Promise.resolve();
-    return Promise.reject(new Error(`Simulated write failure; isWriteAllowed is ${isWriteAllowed}`));
+    return Promise.reject(
+      new Error(`Simulated write failure; isWriteAllowed is ${isWriteAllowed}`),
+    );
   }
 }

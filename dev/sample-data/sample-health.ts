@@ -10,17 +10,27 @@ import type { FakeServices } from '../fakes/create-fake-services';
 /** The fake store keeps only the newest samples, which is enough for the dev panel to change one. */
 const STORED_SAMPLE_COUNT = 10;
 
-export function createSampleHealthEntries(stores: RootStore, services: FakeServices, days: readonly SampleDay[]): Entry[] {
+export function createSampleHealthEntries(
+  stores: RootStore,
+  services: FakeServices,
+  days: readonly SampleDay[],
+): Entry[] {
   const context = {
     sourceName: services.health.provider.name,
     timeZone: stores.device.timeZone,
     importedAt: stores.device.getUtcNow(),
   };
-  return simulateWatch(services, days).samples.flatMap((sample) => convertSample(sample, context) ?? []);
+  return simulateWatch(services, days).samples.flatMap(
+    (sample) => convertSample(sample, context) ?? [],
+  );
 }
 
 /** Connects the health store and writes the step totals, as if a sync had just completed. */
-export function writeSampleHealthState(stores: RootStore, services: FakeServices, days: readonly SampleDay[]): void {
+export function writeSampleHealthState(
+  stores: RootStore,
+  services: FakeServices,
+  days: readonly SampleDay[],
+): void {
   const { samples, dailySteps } = simulateWatch(services, days);
   const updatedAt = stores.device.getUtcNow();
   stores.stepTotals.saveTotals(dailySteps.map((steps) => ({ ...steps, updatedAt })));

@@ -17,13 +17,18 @@ function createHrvMeasurement(value: number, provider: HealthProvider): SampleMe
 }
 
 /** On a day with more fatigue, the resting heart rate is higher and HRV is lower. */
-function drawMeasurements(day: SampleDay, provider: HealthProvider, random: SeededRandom): TimedMeasurement[] {
+function drawMeasurements(
+  day: SampleDay,
+  provider: HealthProvider,
+  random: SeededRandom,
+): TimedMeasurement[] {
   const fatigue = day.severityBySymptomName.Fatigue ?? 0;
   const measurements: TimedMeasurement[] = [
     ['06:30', { type: 'restingHeartRate', value: 62 + fatigue + random.drawInteger(-2, 3) }],
     ['07:10', createHrvMeasurement(52 - 2 * fatigue + random.drawInteger(-5, 5), provider)],
   ];
-  if (day.ageDays % 9 === 3) measurements.push(['16:40', { type: 'vo2', value: 30.5 + 2 * random.drawFraction() }]);
+  if (day.ageDays % 9 === 3)
+    measurements.push(['16:40', { type: 'vo2', value: 30.5 + 2 * random.drawFraction() }]);
   if (day.ageDays % 16 === 5 && provider.readTypes.includes('ecgClass')) {
     const classification = day.ageDays % 48 === 21 ? 'High Heart Rate' : 'Sinus Rhythm';
     measurements.push(['11:05', { type: 'ecgClass', classification }]);

@@ -4,7 +4,11 @@ import type { ReactNode } from 'react';
 import { SystemDialog } from './system-dialog';
 import type { FakeHealthService } from '../fakes/fake-health-service';
 
-export const HealthPrompt = observer(function HealthPrompt({ health }: { health: FakeHealthService }): ReactNode {
+export const HealthPrompt = observer(function HealthPrompt({
+  health,
+}: {
+  health: FakeHealthService;
+}): ReactNode {
   if (!health.promptState.value.isOpen) return null;
   const buttons = [
     { label: 'Don’t allow', onClick: (): void => health.answerPrompt(false) },

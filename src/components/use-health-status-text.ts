@@ -18,7 +18,8 @@ export function useHealthStatusText(): HealthStatusText {
   if (health.availability === 'updateRequired') return { statusText: 'Install or update it first' };
   if (!health.isConnected) return { statusText: 'Not connected' };
   if (isSyncing) return { statusText: 'Syncing…' };
-  if (lastOutcome === 'complete') return { statusText: timeText ? `Synced ${timeText}` : 'Not synced yet' };
+  if (lastOutcome === 'complete')
+    return { statusText: timeText ? `Synced ${timeText}` : 'Not synced yet' };
   return {
     statusText: SYNC_FAILURE_MESSAGES[lastOutcome],
     lastSyncText: timeText && `Last sync ${timeText}`,

@@ -2,7 +2,11 @@ import { z } from 'zod';
 
 import type { JsonStorage } from './json-storage';
 import { createListRepository, createValueRepository, type Repository } from './repository';
-import { EMPTY_EXPORT_QUEUE, exportQueueSchema, type ExportQueue } from '../domain/health/export-queue';
+import {
+  EMPTY_EXPORT_QUEUE,
+  exportQueueSchema,
+  type ExportQueue,
+} from '../domain/health/export-queue';
 import {
   healthConnectionSchema,
   INITIAL_HEALTH_CONNECTION,
@@ -14,14 +18,28 @@ export function createDeletedSampleRepository(storage: JsonStorage): Repository<
   return createListRepository(storage, 'health/deletedSampleIds', z.string());
 }
 
-export function createHealthConnectionRepository(storage: JsonStorage): Repository<HealthConnection> {
-  return createValueRepository(storage, 'health/connection', healthConnectionSchema, INITIAL_HEALTH_CONNECTION);
+export function createHealthConnectionRepository(
+  storage: JsonStorage,
+): Repository<HealthConnection> {
+  return createValueRepository(
+    storage,
+    'health/connection',
+    healthConnectionSchema,
+    INITIAL_HEALTH_CONNECTION,
+  );
 }
 
 export function createExportQueueRepository(storage: JsonStorage): Repository<ExportQueue> {
-  return createValueRepository(storage, 'health/exportQueue', exportQueueSchema, EMPTY_EXPORT_QUEUE);
+  return createValueRepository(
+    storage,
+    'health/exportQueue',
+    exportQueueSchema,
+    EMPTY_EXPORT_QUEUE,
+  );
 }
 
-export function createLatestVitalDatesRepository(storage: JsonStorage): Repository<LatestVitalDates> {
+export function createLatestVitalDatesRepository(
+  storage: JsonStorage,
+): Repository<LatestVitalDates> {
   return createValueRepository(storage, 'health/latestVitalDates', latestVitalDatesSchema, {});
 }

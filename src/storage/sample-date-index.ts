@@ -12,69 +12,62 @@ const PARTITION_KEY_PREFIX = 'health/sampleDates/';
 const indexRowSchema = z.object({ date: localDateSchema, sampleIds: z.array(z.string()) });
 
 type IndexRow = z.infer<typeof indexRowSchema>;
+type DatesBySampleId = Map<string, readonly LocalDate[]>;
 
-function addRows(dates: Map<string, LocalDate>, rows: readonly IndexRow[]): Map<string, LocalDate> {
+function addRows(datesBySampleId: DatesBySampleId, rows: readonly IndexRow[]): void {
   for (const { date, sampleIds } of rows) {
-    for (const sampleId of sampleIds) dates.set(sampleId, date);
+    const rowDates = [date];
+    for (const sampleId of sampleIds)
+      datesBySampleId.set(sampleId, datesBySampleId.get(sampleId)?.concat(date) ?? rowDates);
   }
-  return dates;
+}
+
+function mergeRowsByDate(rows: readonly IndexRow[]): IndexRow[] {
+  return [...groupItems(rows, (row) => row.date)].map(([date, dayRows]) => ({
+    date,
+    sampleIds: dayRows.flatMap((row) => row.sampleIds),
+  }));
 }
 
 /**
- * Maps a sample id to the day of its entry, in one partition per month. A health store reports a
- * deletion by id alone, often for a sample that was never imported, which would otherwise take a
- * scan of the whole journal. The id of a deleted entry stays in the index.
+ * Maps a sample id to the days that can hold its entry, in one partition per month. A health store
+ * reports a deletion by id alone, often for a sample that was never imported, which would otherwise
+ * take a scan of the whole journal.
+ *
+ * The index is append-only and written before the journal, so no interruption leaves an entry
+ * unindexed.
  */
 export class SampleDateIndex {
-  private datesBySampleId: Map<string, LocalDate> | undefined;
+  private datesBySampleId: DatesBySampleId | undefined;
 
   constructor(private readonly storage: JsonStorage) {}
 
-  findDate(sampleId: string): LocalDate | undefined {
-    return this.loadDates().get(sampleId);
+  listDates(sampleId: string): readonly LocalDate[] {
+    return this.loadIndex().get(sampleId) ?? [];
   }
 
-  /** Writes only the months in which a date changes. Throws if a write fails. */
+  /** Writes only the months that gain an id. Throws if a write fails. */
   addEntries(entries: readonly ImportedEntry[]): void {
-    const changedEntries = entries.filter(
-      (entry) => this.findDate(entry.healthSampleId) !== getEntryDate(entry),
-    );
-    const changedIds = new Set(changedEntries.map((entry) => entry.healthSampleId));
-    const addedRows = [...groupItems(changedEntries, getEntryDate)].map(([date, dayEntries]) => ({
-      date,
-      sampleIds: dayEntries.map((entry) => entry.healthSampleId),
-    }));
-    const previousDates = [...changedIds].flatMap((sampleId) => this.findDate(sampleId) ?? []);
-    const changedDates = [...previousDates, ...addedRows.map((row) => row.date)];
-
-    for (const month of new Set(changedDates.map(getMonth))) {
+    const addedRows = entries
+      .filter((entry) => !this.listDates(entry.healthSampleId).includes(getEntryDate(entry)))
+      .map((entry) => ({ date: getEntryDate(entry), sampleIds: [entry.healthSampleId] }));
+    for (const [month, monthRows] of groupItems(addedRows, (row) => getMonth(row.date))) {
       const key = PARTITION_KEY_PREFIX + month;
-      const keptRows = this.readRows(key).map(({ date, sampleIds }) => ({
-        date,
-        sampleIds: sampleIds.filter((sampleId) => !changedIds.has(sampleId)),
-      }));
-      this.writeRows(key, [...keptRows, ...addedRows.filter((row) => getMonth(row.date) === month)]);
+      this.storage.writeValue(key, mergeRowsByDate([...this.readRows(key), ...monthRows]));
+      addRows(this.loadIndex(), monthRows);
     }
-    if (this.datesBySampleId) addRows(this.datesBySampleId, addedRows);
   }
 
-  private loadDates(): Map<string, LocalDate> {
-    this.datesBySampleId ??= addRows(
-      new Map(),
-      this.storage.listKeys(PARTITION_KEY_PREFIX).flatMap((key) => this.readRows(key)),
-    );
+  private loadIndex(): DatesBySampleId {
+    if (!this.datesBySampleId) {
+      this.datesBySampleId = new Map();
+      for (const key of this.storage.listKeys(PARTITION_KEY_PREFIX))
+        addRows(this.datesBySampleId, this.readRows(key));
+    }
     return this.datesBySampleId;
   }
 
   private readRows(key: string): IndexRow[] {
     return this.storage.readList(key, indexRowSchema) ?? [];
-  }
-
-  private writeRows(key: string, rows: readonly IndexRow[]): void {
-    const mergedRows = [...groupItems(rows, (row) => row.date)].map(([date, dayRows]) => ({
-      date,
-      sampleIds: dayRows.flatMap((row) => row.sampleIds),
-    }));
-    this.storage.writeValue(key, mergedRows);
   }
 }

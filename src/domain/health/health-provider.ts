@@ -13,12 +13,14 @@ export const APPLE_HEALTH: HealthProvider = {
   name: 'Apple Health',
   readTypes: readTypeSchema.options,
   isReadDenialHidden: true,
-  permissionInstructions: 'To allow it, open the Health app and tap your picture, Apps, then Symptom Vitals.',
+  permissionInstructions:
+    'To allow access, open the Health app and tap your picture, Apps, then Symptom Vitals.',
 };
 
 export const HEALTH_CONNECT: HealthProvider = {
   name: 'Health Connect',
   readTypes: readTypeSchema.options.filter((type) => type !== 'ecgClass'),
   isReadDenialHidden: false,
-  permissionInstructions: 'To allow it, open Health Connect and tap App permissions, then Symptom Vitals.',
+  permissionInstructions:
+    'To allow access, open Health Connect and tap App permissions, then Symptom Vitals.',
 };

@@ -28,7 +28,11 @@ function toEntryFields(measurement: SampleMeasurement): EntryFields<VitalsEntry 
     case 'restingHeartRate':
       return { kind: 'vitals', restingHeartRate: Math.round(measurement.value) };
     case 'hrv':
-      return { kind: 'vitals', hrv: roundToTenth(measurement.value), hrvMethod: measurement.method };
+      return {
+        kind: 'vitals',
+        hrv: roundToTenth(measurement.value),
+        hrvMethod: measurement.method,
+      };
     case 'vo2':
       return { kind: 'vitals', vo2: roundToTenth(measurement.value) };
     case 'ecgClass':

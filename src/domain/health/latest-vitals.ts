@@ -20,12 +20,13 @@ export interface LatestValue {
   ageText: string;
 }
 
-const VITAL_FORMATS: Record<VitalType, { label: string; unit?: string; fractionDigits?: number }> = {
-  restingHeartRate: { label: 'Resting', unit: 'bpm' },
-  hrv: { label: 'HRV', unit: 'ms' },
-  vo2: { label: 'VO₂ max', fractionDigits: 1 },
-  ecgClass: { label: 'ECG' },
-};
+const VITAL_FORMATS: Record<VitalType, { label: string; unit?: string; fractionDigits?: number }> =
+  {
+    restingHeartRate: { label: 'Resting', unit: 'bpm' },
+    hrv: { label: 'HRV', unit: 'ms' },
+    vo2: { label: 'VO₂ max', fractionDigits: 1 },
+    ecgClass: { label: 'ECG' },
+  };
 
 function formatAge(ageMs: number): string {
   if (ageMs < MS_PER_MINUTE) return 'Just now';

@@ -9,7 +9,10 @@ import { Button } from '../../ui/button';
 import { InfoRow } from '../../ui/list-row';
 import { PulseIllustration } from '../../ui/pulse-illustration';
 
-export const HealthStep = observer(function HealthStep({ progressText, onContinue }: StepProps): ReactNode {
+export const HealthStep = observer(function HealthStep({
+  progressText,
+  onContinue,
+}: StepProps): ReactNode {
   const { health } = useStores();
   const { name, readTypes } = health.provider;
   const ecgText = readTypes.includes('ecgClass') ? 'ECG results, ' : '';
@@ -22,11 +25,15 @@ export const HealthStep = observer(function HealthStep({ progressText, onContinu
     <OnboardingStep
       illustration={<PulseIllustration width={220} icon={HEALTH_APPEARANCE.icon} />}
       title="Let your watch do some of the logging"
-      message={`With access to ${name}, its readings appear beside your symptoms. You can change this later.`}
+      message={`With access to ${name}, its measurements appear beside your symptoms. You can change this later.`}
       progressText={progressText}
       actions={
         <>
-          <Button title={`Connect ${name}`} isBusy={health.isConnecting} onPress={() => void connectAndContinue()} />
+          <Button
+            title={`Connect ${name}`}
+            isBusy={health.isConnecting}
+            onPress={() => void connectAndContinue()}
+          />
           <Button title="Not now" variant="plain" size="medium" onPress={onContinue} />
         </>
       }
@@ -38,9 +45,9 @@ export const HealthStep = observer(function HealthStep({ progressText, onContinu
           subtitle={`Reads resting heart rate, HRV, VO₂ max, ${ecgText}workouts and steps.`}
         />
         <InfoRow
-          icon={KIND_APPEARANCES.vitals.icon}
+          {...KIND_APPEARANCES.vitals}
           title="Everything in one place"
-          subtitle="Saves the heart rate and blood pressure you log there too."
+          subtitle={`Adds the heart rate and blood pressure you log to ${name}.`}
         />
       </View>
     </OnboardingStep>

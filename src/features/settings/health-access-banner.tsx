@@ -8,8 +8,14 @@ import { Banner } from '../../ui/banner';
 
 const WARNING_TEXTS: Record<AccessWarning, { title: string; consequence: string }> = {
   readDenied: { title: 'Health access is off', consequence: 'Nothing is imported.' },
-  readPossiblyDenied: { title: 'Health access may be off', consequence: 'No data has arrived so far.' },
-  writeDenied: { title: 'Sharing your readings is off', consequence: 'Heart rate and blood pressure stay in this app only.' },
+  readPossiblyDenied: {
+    title: 'Health access may be off',
+    consequence: 'No data has arrived so far.',
+  },
+  writeDenied: {
+    title: 'Sharing your readings is off',
+    consequence: 'Heart rate and blood pressure stay in this app only.',
+  },
 };
 
 export const HealthAccessBanner = observer(function HealthAccessBanner(): ReactNode {
@@ -18,7 +24,9 @@ export const HealthAccessBanner = observer(function HealthAccessBanner(): ReactN
   const { title, consequence } = WARNING_TEXTS[health.accessWarning];
   const { name, permissionInstructions } = health.provider;
   const isPromptRequired = health.sync.access?.isPromptRequired;
-  const instructions = isPromptRequired ? 'This phone needs your permission again.' : permissionInstructions;
+  const instructions = isPromptRequired
+    ? 'This phone needs your permission again.'
+    : permissionInstructions;
   return (
     <Banner
       icon={LockKeyhole}

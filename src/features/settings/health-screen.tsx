@@ -37,7 +37,13 @@ export const HealthScreen = observer(function HealthScreen(): ReactNode {
           />
         )}
         {health.isConnected && (
-          <ListRow icon={Unlink} tone="danger" title="Disconnect" trailingIcon={null} onPress={() => void disconnectAndLeave()} />
+          <ListRow
+            icon={Unlink}
+            tone="danger"
+            title="Disconnect"
+            trailingIcon={null}
+            onPress={() => void disconnectAndLeave()}
+          />
         )}
       </ListCard>
       <HealthAccessBanner />

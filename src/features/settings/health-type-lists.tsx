@@ -42,7 +42,11 @@ export const ReadTypeList = observer(function ReadTypeList(): ReactNode {
       <SectionHeader title="Added to your journal" />
       <ListCard>
         {provider.readTypes.map((type) => (
-          <InfoRow key={type} {...TYPE_ROWS[type]} valueText={formatPermission(knownReadableTypes?.includes(type))} />
+          <InfoRow
+            key={type}
+            {...TYPE_ROWS[type]}
+            valueText={formatPermission(knownReadableTypes?.includes(type))}
+          />
         ))}
       </ListCard>
       {provider.isReadDenialHidden && (
@@ -56,7 +60,9 @@ export const WriteTypeList = observer(function WriteTypeList(): ReactNode {
   const { provider, sync, exporter } = useStores().health;
 
   function formatPendingCount(type: WriteType): string | undefined {
-    const pendingCount = exporter.pendingWrites.filter(({ reading }) => reading.type === type).length;
+    const pendingCount = exporter.pendingWrites.filter(
+      ({ reading }) => reading.type === type,
+    ).length;
     return pendingCount > 0 ? `${formatCount(pendingCount, 'change')} waiting` : undefined;
   }
 

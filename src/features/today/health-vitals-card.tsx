@@ -32,12 +32,11 @@ function ValueColumn({ value }: { value: LatestValue }): ReactNode {
   );
 }
 
-/** An ECG classification is too long for a column. */
 function ValueRow({ value }: { value: LatestValue }): ReactNode {
   return (
     <View accessible style={styles.row}>
       <Text variant="secondary" weight="semibold" style={styles.text}>
-        {value.label}: {value.valueText}
+        {value.label}: {value.valueText} {value.unit}
       </Text>
       <Caption text={value.ageText} />
     </View>
@@ -50,9 +49,10 @@ export const HealthVitalsCard = observer(function HealthVitalsCard(): ReactNode 
   const values = health.isConnected ? health.latestVitals.listValues() : [];
   if (values.length === 0) return null;
 
-  const ecgValue = values.find((value) => value.type === 'ecgClass');
-  const numericValues = values.filter((value) => value !== ecgValue);
-  const hasNumericValues = numericValues.length > 0;
+  // An ECG classification is too long for a column, and a single column leaves the card empty.
+  const numericValues = values.filter((value) => value.type !== 'ecgClass');
+  const hasColumns = numericValues.length > 1;
+  const rowValues = values.filter((value) => !hasColumns || !numericValues.includes(value));
   const { icon, tone } = HEALTH_APPEARANCE;
   return (
     <Card style={styles.card}>
@@ -60,15 +60,15 @@ export const HealthVitalsCard = observer(function HealthVitalsCard(): ReactNode 
         <CardTitle icon={icon} title={health.provider.name} color={tone} isCompact />
         <Caption text={statusText} />
       </View>
-      {hasNumericValues && (
+      {hasColumns && (
         <Columns>
           {numericValues.map((value) => (
             <ValueColumn key={value.type} value={value} />
           ))}
         </Columns>
       )}
-      {hasNumericValues && ecgValue && <Divider />}
-      {ecgValue && <ValueRow value={ecgValue} />}
+      {hasColumns && rowValues.length > 0 && <Divider />}
+      {rowValues.map((value) => (<ValueRow key={value.type} value={value} />))}
     </Card>
   );
 });

@@ -59,15 +59,19 @@ export class HealthExportStore {
     if (this.pendingWrites.length === 0) return true;
     const { health, clock } = this.root.services;
     const { writableTypes } = await this.awaitResponse(health.getAccess());
-    const isPermitted = (write: PendingWrite): boolean => writableTypes.includes(write.reading.type);
+    const isPermitted = (write: PendingWrite): boolean =>
+      writableTypes.includes(write.reading.type);
     this.removeWrites(
-      this.pendingWrites.filter((write) => !isPermitted(write)).slice(0, -MAX_UNPERMITTED_WRITE_COUNT),
+      this.pendingWrites
+        .filter((write) => !isPermitted(write))
+        .slice(0, -MAX_UNPERMITTED_WRITE_COUNT),
     );
 
     let isComplete = true;
     for (const write of this.pendingWrites.filter(isPermitted)) {
       // Health Connect rejects a future time, which a standing test entered without the timer has.
-      const isDue = write.operation === 'delete' || write.reading.measuredAtMs <= clock.getEpochMs();
+      const isDue =
+        write.operation === 'delete' || write.reading.measuredAtMs <= clock.getEpochMs();
       if (!isDue || !this.pendingWrites.includes(write)) continue;
       if (await this.sendWrite(write)) this.removeWrites([write]);
       else isComplete = false;

@@ -153,7 +153,8 @@ export class HealthStore {
     try {
       this.importedEntries.handleEntryChange(change);
       const readingChanges = listReadingChanges(change.previousEntry, change.entry);
-      if (readingChanges.length > 0 && this.isConnected) this.exporter.exportChanges(readingChanges);
+      if (readingChanges.length > 0 && this.isConnected)
+        this.exporter.exportChanges(readingChanges);
     } catch (error) {
       this.root.services.crashReporter.recordError(error);
     }

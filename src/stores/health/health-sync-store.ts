@@ -77,7 +77,11 @@ export class HealthSyncStore {
   }
 
   private async awaitOutcome({ signal }: AbortController): Promise<SyncOutcome | undefined> {
-    const outcome = await waitWithTimeout(this.exchangeData(signal), HEALTH_SYNC_TIMEOUT_MS, signal);
+    const outcome = await waitWithTimeout(
+      this.exchangeData(signal),
+      HEALTH_SYNC_TIMEOUT_MS,
+      signal,
+    );
     if (signal.aborted) return undefined;
     runInAction(() => {
       // After a timeout or a failed local write, other reads can still be pending.
@@ -94,7 +98,9 @@ export class HealthSyncStore {
       const sampleTypes = readableTypes.filter((type) => type !== 'steps');
       const [failedSampleTypes, isStepImportComplete, isExportComplete] = await Promise.all([
         this.sampleImporter.importSamples(sampleTypes, signal),
-        readableTypes.includes('steps') ? this.stepImporter.importSteps(signal) : Promise.resolve(true),
+        readableTypes.includes('steps')
+          ? this.stepImporter.importSteps(signal)
+          : Promise.resolve(true),
         this.exporter.flushQueue(),
       ]);
       signal.throwIfAborted();

@@ -30,8 +30,8 @@ export class ImportedEntriesStore {
     };
     const plan = planSync(changes, this.listCandidateEntries(changes));
     runInAction(() => {
-      for (const { entry, storedDate } of plan.moves) journal.saveEntry(entry, storedDate);
       this.dateIndex.addEntries(plan.currentEntries);
+      for (const { entry, storedDate } of plan.moves) journal.saveEntry(entry, storedDate);
       journal.applyBatch(plan.savedEntries, plan.deletedEntries);
       this.latestVitals.updateDates(plan.currentEntries);
     });
@@ -57,9 +57,15 @@ export class ImportedEntriesStore {
   }
 
   /** Adjacent days can hold an entry that is not indexed and was dated in another time zone. */
-  private listCandidateEntries({ importedEntries, deletedSampleIds }: SampleChanges): ImportedEntry[] {
-    const sampleIds = [...deletedSampleIds, ...importedEntries.map((entry) => entry.healthSampleId)];
-    const indexedDates = sampleIds.flatMap((sampleId) => this.dateIndex.findDate(sampleId) ?? []);
+  private listCandidateEntries({
+    importedEntries,
+    deletedSampleIds,
+  }: SampleChanges): ImportedEntry[] {
+    const sampleIds = [
+      ...deletedSampleIds,
+      ...importedEntries.map((entry) => entry.healthSampleId),
+    ];
+    const indexedDates = sampleIds.flatMap((sampleId) => this.dateIndex.listDates(sampleId));
     const adjacentDates = [...new Set(importedEntries.map(getEntryDate))].flatMap((date) =>
       [-1, 0, 1].map((dayOffset) => addDays(date, dayOffset)),
     );

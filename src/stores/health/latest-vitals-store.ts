@@ -57,7 +57,10 @@ export class LatestVitalsStore {
   }
 
   /** Scans backward from `endDate`, which holds the result unless that entry was just deleted. */
-  private findLatestEntry(type: VitalType, endDate: LocalDate | undefined): VitalsEntry | undefined {
+  private findLatestEntry(
+    type: VitalType,
+    endDate: LocalDate | undefined,
+  ): VitalsEntry | undefined {
     const { device, journal } = this.root;
     const startDate = addDays(device.today, -IMPORT_DAY_COUNT);
     for (let date = endDate; date && date >= startDate; date = addDays(date, -1)) {

@@ -47,7 +47,9 @@ const cursorSchema = z.object({
 type Cursor = z.infer<typeof cursorSchema>;
 
 /** `readRecords` omits `recordType`, so a record is recognized by its fields. */
-type UntypedRecord<Result = HealthConnectRecordResult> = Result extends unknown ? Omit<Result, 'recordType'> : never;
+type UntypedRecord<Result = HealthConnectRecordResult> = Result extends unknown
+  ? Omit<Result, 'recordType'>
+  : never;
 type ReadRecord = UntypedRecord | Pick<HealthConnectRecordResult, 'metadata'>;
 
 function toSample(record: ReadRecord): HealthSample | undefined {
@@ -61,7 +63,8 @@ function toSample(record: ReadRecord): HealthSample | undefined {
   }
   if (!('time' in record)) return undefined;
   const startMs = Date.parse(record.time);
-  if ('beatsPerMinute' in record) return { id, startMs, type: 'restingHeartRate', value: record.beatsPerMinute };
+  if ('beatsPerMinute' in record)
+    return { id, startMs, type: 'restingHeartRate', value: record.beatsPerMinute };
   if ('heartRateVariabilityMillis' in record)
     return { id, startMs, type: 'hrv', value: record.heartRateVariabilityMillis, method: 'rmssd' };
   if ('vo2MillilitersPerMinuteKilogram' in record)
@@ -77,7 +80,11 @@ function toSamples(records: readonly ReadRecord[], startMs: number): HealthSampl
     .filter((sample) => sample.startMs >= startMs);
 }
 
-async function readBackfillPage(recordType: RecordType, startMs: number, cursor: Cursor): Promise<SamplePage> {
+async function readBackfillPage(
+  recordType: RecordType,
+  startMs: number,
+  cursor: Cursor,
+): Promise<SamplePage> {
   const response = await readRecords(recordType, {
     timeRangeFilter: { operator: 'after', startTime: toUtcTimestamp(startMs) },
     pageSize: HEALTH_PAGE_SIZE,
@@ -120,9 +127,16 @@ export async function readSamplePage({ type, startMs, anchor }: SampleQuery): Pr
 export async function readDailySteps({ startMs, endMs }: StepQuery): Promise<DailySteps[]> {
   const days = await aggregateGroupByPeriod({
     recordType: 'Steps',
-    timeRangeFilter: { operator: 'between', startTime: toUtcTimestamp(startMs), endTime: toUtcTimestamp(endMs) },
+    timeRangeFilter: {
+      operator: 'between',
+      startTime: toUtcTimestamp(startMs),
+      endTime: toUtcTimestamp(endMs),
+    },
     timeRangeSlicer: { period: 'DAYS', length: 1 },
   });
   // A group's startTime is a local time without an offset, such as `2027-01-09T00:00`.
-  return days.map(({ startTime, result }) => ({ date: getLocalDate(startTime), stepCount: result.COUNT_TOTAL }));
+  return days.map(({ startTime, result }) => ({
+    date: getLocalDate(startTime),
+    stepCount: result.COUNT_TOTAL,
+  }));
 }

@@ -15,13 +15,17 @@ import { HEALTH_CONNECT } from '../../../domain/health/health-provider';
 import { writeTypeSchema } from '../../../domain/health/health-reading';
 import type { HealthAvailability, HealthService } from '../../health-service';
 
-const PLAY_STORE_URL = 'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
+const PLAY_STORE_URL =
+  'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
 
 const RECORD_PERMISSIONS = [
   ...Object.values(READ_RECORD_TYPES)
     .filter((recordType) => recordType !== undefined)
     .map((recordType): Permission => ({ accessType: 'read', recordType })),
-  ...Object.values(WRITE_RECORD_TYPES).map((recordType): Permission => ({ accessType: 'write', recordType })),
+  ...Object.values(WRITE_RECORD_TYPES).map((recordType): Permission => ({
+    accessType: 'write',
+    recordType,
+  })),
 ];
 
 async function getAvailability(): Promise<HealthAvailability> {
@@ -43,17 +47,27 @@ export const healthConnectService: HealthService = {
   async requestAccess() {
     await initialize();
     // Without the history permission, reads begin 30 days before the first grant.
-    await requestPermission([...RECORD_PERMISSIONS, { accessType: 'read', recordType: 'ReadHealthDataHistory' }]);
+    await requestPermission([
+      ...RECORD_PERMISSIONS,
+      { accessType: 'read', recordType: 'ReadHealthDataHistory' },
+    ]);
   },
 
   async getAccess() {
     await initialize();
     const permissions = await getGrantedPermissions();
     const isGranted = (accessType: Permission['accessType'], recordType?: string): boolean =>
-      permissions.some((permission) => permission.accessType === accessType && permission.recordType === recordType);
+      permissions.some(
+        (permission) =>
+          permission.accessType === accessType && permission.recordType === recordType,
+      );
     return {
-      readableTypes: HEALTH_CONNECT.readTypes.filter((type) => isGranted('read', READ_RECORD_TYPES[type])),
-      writableTypes: writeTypeSchema.options.filter((type) => isGranted('write', WRITE_RECORD_TYPES[type])),
+      readableTypes: HEALTH_CONNECT.readTypes.filter((type) =>
+        isGranted('read', READ_RECORD_TYPES[type]),
+      ),
+      writableTypes: writeTypeSchema.options.filter((type) =>
+        isGranted('write', WRITE_RECORD_TYPES[type]),
+      ),
       isPromptRequired: false,
     };
   },

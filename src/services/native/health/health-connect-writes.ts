@@ -14,7 +14,10 @@ import { MS_PER_SECOND } from '../../../domain/time/duration';
 import { toUtcTimestamp } from '../../../domain/time/zoned-timestamp';
 import { RejectedReadingError } from '../../health-service';
 
-export const WRITE_RECORD_TYPES = { heartRate: 'HeartRate', bloodPressure: 'BloodPressure' } as const;
+export const WRITE_RECORD_TYPES = {
+  heartRate: 'HeartRate',
+  bloodPressure: 'BloodPressure',
+} as const;
 
 const BODY_POSITIONS = {
   lying: BloodPressureBodyPosition.LYING_DOWN,
@@ -50,7 +53,8 @@ export async function saveReading(reading: HealthReading, version: number): Prom
     await insertRecords([toRecord(reading, version)]);
   } catch (error) {
     // Older releases of Health Connect reject a systolic value above 200, which the journal accepts.
-    const isRejected = error instanceof Error && 'code' in error && error.code === 'ARGUMENT_VALIDATION_ERROR';
+    const isRejected =
+      error instanceof Error && 'code' in error && error.code === 'ARGUMENT_VALIDATION_ERROR';
     throw isRejected ? new RejectedReadingError(reading, error) : error;
   }
 }

@@ -12,7 +12,11 @@ import {
 
 import { isHealthKitError, isInvalidAnchorError } from './healthkit-errors';
 import { formatActivityName } from '../../../domain/health/activity-name';
-import type { HealthSample, ReadType, SampleMeasurement } from '../../../domain/health/health-sample';
+import type {
+  HealthSample,
+  ReadType,
+  SampleMeasurement,
+} from '../../../domain/health/health-sample';
 import { getLocalDate, toZonedTimestamp } from '../../../domain/time/zoned-timestamp';
 import {
   HEALTH_PAGE_SIZE,
@@ -60,13 +64,11 @@ function toSamplePage<Sample extends Pick<BaseSample, 'uuid' | 'startDate'>>(
 ): SamplePage {
   const isEmpty = samples.length === 0 && deletedSamples.length === 0;
   return {
-    samples: samples.map(
-      (sample): HealthSample => ({
-        ...getMeasurement(sample),
-        id: sample.uuid,
-        startMs: sample.startDate.getTime(),
-      }),
-    ),
+    samples: samples.map((sample): HealthSample => ({
+      ...getMeasurement(sample),
+      id: sample.uuid,
+      startMs: sample.startDate.getTime(),
+    })),
     deletedSampleIds: deletedSamples.map((sample) => sample.uuid),
     // A denied read is empty too, and its anchor could skip the samples that a later grant reveals.
     anchor: isEmpty ? query.anchor : newAnchor,
@@ -76,19 +78,28 @@ function toSamplePage<Sample extends Pick<BaseSample, 'uuid' | 'startDate'>>(
 
 async function querySamplePage(query: SampleQuery): Promise<SamplePage> {
   const { type, startMs, anchor } = query;
-  const filter = { date: { startDate: new Date(startMs) }, NOT: [{ sources: [currentAppSource()] }] };
+  const filter = {
+    date: { startDate: new Date(startMs) },
+    NOT: [{ sources: [currentAppSource()] }],
+  };
   const options = { filter, anchor, limit: HEALTH_PAGE_SIZE };
   switch (type) {
     case 'restingHeartRate':
     case 'hrv':
     case 'vo2': {
-      const response = await queryQuantitySamplesWithAnchor(READ_IDENTIFIERS[type], { ...options, unit: UNITS[type] });
+      const response = await queryQuantitySamplesWithAnchor(READ_IDENTIFIERS[type], {
+        ...options,
+        unit: UNITS[type],
+      });
       return toSamplePage(query, response, ({ quantity: value }) =>
         type === 'hrv' ? { type, value, method: 'sdnn' } : { type, value },
       );
     }
     case 'ecgClass': {
-      const response = await queryElectrocardiogramSamplesWithAnchor({ ...options, includeVoltages: false });
+      const response = await queryElectrocardiogramSamplesWithAnchor({
+        ...options,
+        includeVoltages: false,
+      });
       return toSamplePage(query, response, (sample) => ({
         type,
         classification: ECG_CLASSIFICATION_NAMES[sample.classification],
@@ -119,7 +130,11 @@ export async function readSamplePage(query: SampleQuery): Promise<SamplePage> {
 }
 
 /** A statistics query counts steps once where the phone and a watch both recorded them. */
-export async function readDailySteps({ startMs, endMs, timeZone }: StepQuery): Promise<DailySteps[]> {
+export async function readDailySteps({
+  startMs,
+  endMs,
+  timeZone,
+}: StepQuery): Promise<DailySteps[]> {
   const date = { startDate: new Date(startMs), endDate: new Date(endMs), strictStartDate: true };
   const days = await queryStatisticsCollectionForQuantity(
     READ_IDENTIFIERS.steps,

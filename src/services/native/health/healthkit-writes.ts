@@ -29,7 +29,9 @@ function getSyncIdentifier(reading: HealthReading, type: SampleTypeIdentifierWri
 function saveSample(reading: HealthReading, version: number): Promise<object | undefined> {
   const date = new Date(reading.measuredAtMs);
   // HealthKit does not recognize the library's typed keys, HKSyncIdentifier and HKSyncVersion.
-  const createMetadata = (type: SampleTypeIdentifierWriteable): Record<string, string | number | boolean> => ({
+  const createMetadata = (
+    type: SampleTypeIdentifierWriteable,
+  ): Record<string, string | number | boolean> => ({
     HKMetadataKeySyncIdentifier: getSyncIdentifier(reading, type),
     HKMetadataKeySyncVersion: version,
     HKWasUserEntered: true,
@@ -52,7 +54,9 @@ function saveSample(reading: HealthReading, version: number): Promise<object | u
 
 export async function saveReading(reading: HealthReading, version: number): Promise<void> {
   const savedSample = await saveSample(reading, version).catch((error: unknown) => {
-    throw isHealthKitError(error, 'invalidArgument') ? new RejectedReadingError(reading, error) : error;
+    throw isHealthKitError(error, 'invalidArgument')
+      ? new RejectedReadingError(reading, error)
+      : error;
   });
   if (!savedSample) throw new Error(`HealthKit did not save a reading of type "${reading.type}"`);
 }
