@@ -20,7 +20,7 @@ function buildRiseFigure(entries: readonly Entry[]): KeyFigure | undefined {
     title: 'Largest rise',
     value: formatSignedInteger(largestRise),
     unit: 'bpm',
-    captionLines: [`in ${formatCount(tests.length, 'standing test')}`],
+    captionLines: [formatCount(tests.length, 'standing test')],
   };
 }
 
@@ -42,9 +42,8 @@ function buildHeartRateFigure(entries: readonly Entry[]): KeyFigure | undefined 
     title: 'Standing pulse',
     value: String(standingHeartRate),
     unit: 'bpm',
-    captionLines: [
-      lyingHeartRate === undefined ? 'on average' : `on average; ${lyingHeartRate} lying`,
-    ],
+    captionLines:
+      lyingHeartRate === undefined ? ['on average'] : ['on average', `${lyingHeartRate} bpm lying`],
   };
 }
 

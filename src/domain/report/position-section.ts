@@ -1,19 +1,16 @@
 import { mean } from 'd3-array';
 
 import { formatValueExtent } from './format-values';
-import { formatLabelledValues, type ReportRow, type ReportTable } from './report-table';
+import { MISSING_VALUE_TEXT, type ReportRow, type ReportTable } from './report-table';
 import type { Entry } from '../entries/entry';
+import { joinTextParts } from '../entries/entry-text';
 import { groupItems } from '../lists/group-items';
 import { formatBloodPressure, POSITION_LABELS, positionSchema } from '../vitals/measurements';
 import type { VitalsEntry } from '../vitals/vitals-entry';
 
-const READING_COLUMNS = [
-  { field: 'heartRate', title: 'heart rate' },
-  { field: 'systolic', title: 'systolic' },
-  { field: 'diastolic', title: 'diastolic' },
-] as const;
+const READING_FIELDS = ['heartRate', 'systolic', 'diastolic'] as const;
 
-type ReadingField = (typeof READING_COLUMNS)[number]['field'];
+type ReadingField = (typeof READING_FIELDS)[number];
 
 export function computeAverageReading(
   entries: readonly VitalsEntry[],
@@ -29,10 +26,18 @@ export function formatAveragePressure(entries: readonly VitalsEntry[]): string {
   return formatBloodPressure({ systolic, diastolic }) ?? '';
 }
 
-function buildPositionRow(title: string, entries: readonly VitalsEntry[]): ReportRow {
-  const extentTexts = READING_COLUMNS.map(({ field }) =>
+function formatReadingExtents(entries: readonly VitalsEntry[]): string {
+  const [heartRateText, ...pressureTexts] = READING_FIELDS.map((field) =>
     formatValueExtent(entries.map((entry) => entry[field])),
   );
+  const pressureText = pressureTexts.map((text) => text || MISSING_VALUE_TEXT).join(' / ');
+  return joinTextParts([
+    heartRateText && `${heartRateText} bpm`,
+    pressureTexts.some(Boolean) && `${pressureText} mmHg`,
+  ]);
+}
+
+function buildPositionRow(title: string, entries: readonly VitalsEntry[]): ReportRow {
   return {
     title,
     values: [
@@ -40,14 +45,14 @@ function buildPositionRow(title: string, entries: readonly VitalsEntry[]): Repor
       formatAveragePressure(entries),
       String(entries.length),
     ],
-    details: formatLabelledValues(READING_COLUMNS, extentTexts),
+    details: formatReadingExtents(entries),
   };
 }
 
 export function buildPositionTable(entries: readonly Entry[]): ReportTable {
   const readings = entries
     .filter((entry) => entry.kind === 'vitals')
-    .filter((entry) => READING_COLUMNS.some(({ field }) => entry[field] !== undefined));
+    .filter((entry) => READING_FIELDS.some((field) => entry[field] !== undefined));
   const readingsByPosition = groupItems(readings, ({ position }) => position);
   return {
     topic: 'positions',

@@ -48,6 +48,6 @@ test('the text labels each value of a row', () => {
   const report = createTestReport([createEntryFixture('symptom', { triggerTags: ['Heat'] })]);
 
   expect(renderReportText(report)).toContain(
-    'SYMPTOMS\n- Dizziness\n  Days affected 1 of 1 · Count 1 · Average 6/10 · Worst 6/10\n  Common triggers: Heat (1)\n',
+    'SYMPTOMS\n- Dizziness\n  Days affected 1 of 1 · Count 1 · Average 6/10 · Worst 6/10\n  Top triggers: Heat (1)\n',
   );
 });

@@ -11,6 +11,7 @@ import {
   formatTimerSeconds,
   NO_READINGS_TEXT,
   SECONDS_PER_MINUTE,
+  STOP_REASON_LABELS,
 } from '../standing-test/standing-test-labels';
 import {
   summarizeStandingTest,
@@ -52,7 +53,11 @@ export function buildReportStandingTest(
       maxHeartRateRise === undefined
         ? NO_READINGS_TEXT
         : `Maximum rise ${formatSignedInteger(maxHeartRateRise)} bpm`,
-    contextText: joinTextParts([!isComplete && 'Incomplete', formatTestContext(entry)]),
+    contextText: joinTextParts([
+      !isComplete && 'Incomplete',
+      entry.stopReason && STOP_REASON_LABELS[entry.stopReason],
+      formatTestContext(entry),
+    ]),
     // The readings list the symptoms by minute.
     findings: listStandingTestFindings(entry, context).filter(({ type }) => type !== 'symptoms'),
     readings: {

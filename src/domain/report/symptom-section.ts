@@ -96,7 +96,7 @@ export function buildSymptomTable(
       { title: 'Average', unit: `/${MAX_SEVERITY}` },
       { title: 'Worst', unit: `/${MAX_SEVERITY}` },
     ],
-    detailsHeader: 'Common triggers',
+    detailsHeader: 'Top triggers',
     rows,
     emptyText: 'No symptoms logged.',
     footnote:

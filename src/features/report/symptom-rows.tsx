@@ -29,7 +29,7 @@ export function SymptomRows({ table }: { table: ReportTable }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xs },
+  row: { gap: spacing.xs, paddingBottom: spacing.xs },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

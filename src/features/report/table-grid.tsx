@@ -9,6 +9,7 @@ import {
   MISSING_VALUE_TEXT,
   type ReportRow,
   type ReportTable,
+  type ReportTopic,
 } from '../../domain/report/report-table';
 import { Divider } from '../../ui/divider';
 import { Text } from '../../ui/text';
@@ -17,10 +18,22 @@ import { spacing } from '../../ui/tokens';
 /** The window width, at the default text size, that a title and four values need. */
 const MIN_GRID_WIDTH = 360;
 
+/** The width of the title column relative to a value column. */
+const DEFAULT_TITLE_WEIGHT = 2.5;
+const TITLE_WEIGHTS: Partial<Record<ReportTopic, number>> = {
+  standingTest: 0.8,
+  positions: 1.6,
+  medications: 3.2,
+};
+
+function getTitleWeight({ topic }: ReportTable): number {
+  return TITLE_WEIGHTS[topic] ?? DEFAULT_TITLE_WEIGHT;
+}
+
 function GridHeader({ table }: { table: ReportTable }): ReactNode {
   return (
     <View aria-hidden style={styles.header}>
-      <View style={styles.titleCell} />
+      <View style={{ flex: getTitleWeight(table) }} />
       {table.valueColumns.map(({ title, unit }) => (
         <Text
           key={title}
@@ -45,7 +58,7 @@ function GridRow({ table, row }: { table: ReportTable; row: ReportRow }): ReactN
       aria-label={joinTextParts([row.title, ...listRowLines(table, row)])}
     >
       <View style={styles.cells}>
-        <Text variant="control" style={styles.titleCell}>
+        <Text variant="control" style={{ flex: getTitleWeight(table) }}>
           {row.title}
         </Text>
         {row.values.map((value, index) => (
@@ -88,6 +101,5 @@ const styles = StyleSheet.create({
   rows: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'flex-end' },
   cells: { flexDirection: 'row', alignItems: 'baseline' },
-  titleCell: { flex: 1.8 },
-  valueCell: { flex: 1, textAlign: 'right' },
+  valueCell: { flex: 1, minWidth: 48, textAlign: 'right' },
 });

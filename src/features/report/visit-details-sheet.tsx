@@ -30,7 +30,7 @@ function VisitDetailsForm({ store }: { store: ReportStore }): ReactNode {
         isOptional
         multiline
         placeholder="One question per line"
-        hint="Both appear at the top of the report and are kept for next time."
+        hint="Shown on page one, and kept for next time."
         {...form.bindText('visitQuestions')}
       />
     </FormSheetLayout>

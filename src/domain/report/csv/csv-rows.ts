@@ -131,5 +131,5 @@ export function listDayRows(
     })),
   );
   if (stepCount === undefined) return entryRows;
-  return [...entryRows, { date, type: 'Steps', stepCount, source: 'Health store' }];
+  return [...entryRows, { date, type: 'Steps', stepCount, source: 'Health app' }];
 }

@@ -1,13 +1,11 @@
 import { cumsum, sum } from 'd3-array';
 
+import { estimateRowHeights, estimateTextHeight, LINE_HEIGHT_PT } from './estimate-heights';
 import { joinTextParts } from '../../entries/entry-text';
 import type { PageSetup } from '../page-setup';
 import type { Report, ReportStandingTest } from '../report';
 import type { ReportTable } from '../report-table';
 
-// The printer runs no script on Android, so heights are estimated from the rules in print-styles.ts.
-const LINE_HEIGHT_PT = 11.25;
-const ROW_PADDING_PT = 3.75;
 /** The header, the key figures, the headings and footnotes of both tables, and the disclaimer. */
 const FIXED_CONTENT_HEIGHT_PT = 250;
 const QUESTIONS_FRAME_HEIGHT_PT = 40;
@@ -16,15 +14,8 @@ const MIN_READINGS_HEIGHT_PT = 100;
 const MAX_FINDINGS_PER_LINE = 2;
 const MIN_ROW_COUNT = 1;
 const MAX_QUESTION_LINE_COUNT = 8;
-
-/** The number of characters that fit on one line. */
-const LINE_LENGTHS = {
-  patientName: 55,
-  questions: 115,
-  symptoms: { title: 24, details: 42 },
-  medications: { title: 44, details: 42 },
-  standingTest: { title: 8, details: 24 },
-};
+const NAME_LINE_LENGTH = 55;
+const QUESTION_LINE_LENGTH = 115;
 
 /** Runs a long list of questions together as one paragraph, which bounds its height. */
 export function compactQuestions(visitQuestions: string): string {
@@ -32,27 +23,8 @@ export function compactQuestions(visitQuestions: string): string {
   return lines.join(lines.length > MAX_QUESTION_LINE_COUNT ? ' • ' : '\n');
 }
 
-function estimateTextHeight(text: string, lineLength: number): number {
-  const lineCount = sum(text.split('\n'), (line) => Math.ceil(line.length / lineLength) || 1);
-  return lineCount * LINE_HEIGHT_PT;
-}
-
-function estimateRowHeights(
-  { rows }: ReportTable,
-  lineLengths: { title: number; details: number },
-): number[] {
-  return rows.map(
-    ({ title, details }) =>
-      ROW_PADDING_PT +
-      Math.max(
-        estimateTextHeight(title, lineLengths.title),
-        estimateTextHeight(details, lineLengths.details),
-      ),
-  );
-}
-
 function estimateStandingTestHeight({ readings, findings }: ReportStandingTest): number {
-  const readingsHeight = sum(estimateRowHeights(readings, LINE_LENGTHS.standingTest));
+  const readingsHeight = sum(estimateRowHeights(readings));
   const wrappedFindingsHeight = findings.length > MAX_FINDINGS_PER_LINE ? 2 * LINE_HEIGHT_PT : 0;
   return (
     STANDING_TEST_FRAME_HEIGHT_PT +
@@ -66,10 +38,10 @@ function estimateAvailableHeight(report: Report, { heightPt, marginPt }: PageSet
   const [latestTest] = standingTests;
   const usedHeight = sum([
     FIXED_CONTENT_HEIGHT_PT,
-    estimateTextHeight(patientName, LINE_LENGTHS.patientName),
+    estimateTextHeight(patientName, NAME_LINE_LENGTH),
     visitQuestions
       ? QUESTIONS_FRAME_HEIGHT_PT +
-        estimateTextHeight(compactQuestions(visitQuestions), LINE_LENGTHS.questions)
+        estimateTextHeight(compactQuestions(visitQuestions), QUESTION_LINE_LENGTH)
       : 0,
     latestTest ? estimateStandingTestHeight(latestTest) : 0,
   ]);
@@ -103,8 +75,8 @@ function splitTable(table: ReportTable, rowHeights: number[], maxHeight: number)
  */
 export function splitFirstPageTables(report: Report, pageSetup: PageSetup): TableSplit[] {
   const availableHeight = estimateAvailableHeight(report, pageSetup);
-  const symptomHeights = estimateRowHeights(report.symptoms, LINE_LENGTHS.symptoms);
-  const medicationHeights = estimateRowHeights(report.medications, LINE_LENGTHS.medications);
+  const symptomHeights = estimateRowHeights(report.symptoms);
+  const medicationHeights = estimateRowHeights(report.medications);
   const computeMaxHeight = (otherRowHeights: number[]): number =>
     Math.max(availableHeight / 2, availableHeight - sum(otherRowHeights));
   return [

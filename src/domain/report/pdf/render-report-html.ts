@@ -2,7 +2,7 @@ import { compactQuestions, splitFirstPageTables } from './first-page-layout';
 import { renderStyleElement, TREND_CHART_STYLE } from './print-styles';
 import { renderSection } from './section-html';
 import { renderEarlierStandingTest, renderLatestStandingTest } from './standing-test-html';
-import { renderTable, renderTableSection } from './table-html';
+import { renderTableBlocks, renderTableSection } from './table-html';
 import { joinTextParts } from '../../entries/entry-text';
 import { chunkItems } from '../../lists/chunk-items';
 import type { Locale } from '../../locale/locale';
@@ -22,7 +22,6 @@ import type { ReportTable } from '../report-table';
 import { renderTrendChartSvg } from '../svg/trend-chart-svg';
 
 const CHARTS_PER_ROW = 2;
-const TABLE_CHUNK_ROW_COUNT = 15;
 
 const FOOTER = markup`<footer><p><small>${REPORT_DISCLAIMER}</small></p></footer>`;
 
@@ -45,7 +44,7 @@ function renderFirstPage(report: Report, tables: readonly ReportTable[]): Markup
     ${visitQuestions && markup`<section class="questions"><h2>${SECTION_TITLES.questions}</h2><p>${compactQuestions(visitQuestions)}</p></section>`}
     ${keyFigures.length > 0 && markup`<section class="key-figures">${keyFigures.map(renderKeyFigure)}</section>`}
     ${latestTest && renderSection(SECTION_TITLES.latestStandingTest, [renderLatestStandingTest(latestTest)])}
-    ${tables.map((table) => renderTableSection(table, table.rows.length))}
+    ${tables.map((table) => renderTableSection(table, Infinity))}
     ${FOOTER}`;
 }
 
@@ -64,21 +63,18 @@ function renderChartRows({ charts, context }: Report): Markup[] {
   );
 }
 
-function renderDetailTable(table: ReportTable): Markup | undefined {
-  return renderTableSection(table, TABLE_CHUNK_ROW_COUNT);
-}
-
 function renderDetailPages(
   report: Report,
   continuedTables: readonly ReportTable[],
 ): Markup | undefined {
   const earlierTests = report.standingTests.slice(1);
+  const dayBlocks = report.weeks.flatMap((week) => renderTableBlocks(week));
   const sections = [
-    ...[...continuedTables, ...report.detailTables].map(renderDetailTable),
+    ...[...continuedTables, ...report.detailTables].map((table) => renderTableSection(table)),
     renderSection(SECTION_TITLES.charts, renderChartRows(report), formatChartLegend(report.range)),
     renderSection(SECTION_TITLES.earlierStandingTests, earlierTests.map(renderEarlierStandingTest)),
-    renderSection(SECTION_TITLES.days, report.weeks.map(renderTable), DAILY_SUMMARY_LEGEND),
-    report.notes && renderDetailTable(report.notes),
+    renderSection(SECTION_TITLES.days, dayBlocks, DAILY_SUMMARY_LEGEND),
+    report.notes && renderTableSection(report.notes),
   ].filter((section) => section !== undefined);
   return sections.length > 0
     ? markup`<div class="detail-pages">${sections}${FOOTER}</div>`

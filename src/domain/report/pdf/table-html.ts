@@ -1,7 +1,12 @@
+import { sum } from 'd3-array';
+
+import { estimateRowHeights } from './estimate-heights';
 import { renderSection } from './section-html';
 import { chunkItems } from '../../lists/chunk-items';
 import { markup, type Markup } from '../markup';
 import { MISSING_VALUE_TEXT, type ReportRow, type ReportTable } from '../report-table';
+
+const MAX_BLOCK_HEIGHT_PT = 280;
 
 function renderRow({ title, values, highlight, details, barFraction }: ReportRow): Markup {
   const bar =
@@ -32,12 +37,19 @@ export function renderTable({
   </table>`;
 }
 
-/** Repeats the header after each `chunkRowCount` rows, because WebKit does not at a page break. */
-export function renderTableSection(table: ReportTable, chunkRowCount: number): Markup | undefined {
-  const { title, rows, emptyText, footnote } = table;
-  const blocks = chunkItems(rows, chunkRowCount).map((chunk) =>
-    renderTable({ ...table, rows: chunk }),
-  );
+/** Splits a long table into blocks with a header each, because WebKit repeats none at a page break. */
+export function renderTableBlocks(table: ReportTable, maxHeightPt = MAX_BLOCK_HEIGHT_PT): Markup[] {
+  const blockCount = Math.floor(sum(estimateRowHeights(table)) / maxHeightPt) + 1;
+  const chunks = chunkItems(table.rows, Math.ceil(table.rows.length / blockCount));
+  return chunks.map((rows) => renderTable({ ...table, rows }));
+}
+
+export function renderTableSection(
+  table: ReportTable,
+  maxBlockHeightPt?: number,
+): Markup | undefined {
+  const { title, emptyText, footnote } = table;
+  const blocks = renderTableBlocks(table, maxBlockHeightPt);
   const lastBlock = blocks.pop() ?? markup`<p>${emptyText}</p>`;
   const footnoteParagraph = footnote && markup`<p class="footnote"><small>${footnote}</small></p>`;
   return renderSection(title, [...blocks, markup`${lastBlock}${footnoteParagraph}`]);
