@@ -1,11 +1,11 @@
+import { getEntryDate } from '../../src/domain/entries/entry';
+import { groupItems } from '../../src/domain/lists/group-items';
 import { DEFAULT_SYMPTOMS } from '../../src/domain/symptoms/symptom';
+import { DIZZINESS_ID } from '../../tests/support/entry-fixtures';
+import { createDailyEntries, createRandomValues } from '../../tests/support/insights-fixtures';
 import type { AppDriver } from '../support/app-driver';
 import { defineScreenState } from '../support/define-screen-state';
 import { restartWithStoredValues } from '../support/restart-with-stored-values';
-import { createDailyEntries, createRandomValues } from '../../tests/support/insights-fixtures';
-import { getEntryDate } from '../../src/domain/entries/entry';
-import { groupItems } from '../../src/domain/lists/group-items';
-import { DIZZINESS_ID } from '../../tests/support/entry-fixtures';
 
 const EMPTY_JOURNAL = { path: '/insights', sampleDayCount: 0 };
 const SAMPLE_JOURNAL = { path: '/insights', sampleDayCount: 90 };

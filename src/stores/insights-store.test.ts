@@ -81,7 +81,7 @@ test('reads no day before it has yielded', () => {
   expect(getEntries).not.toHaveBeenCalled();
 });
 
-test('does not recompute on a save while a screen observes the insights', async () => {
+test('does not recompute on a save while the state is observed', async () => {
   const stores = createStoresWithEntries(createDelayedFatigueEntries());
   await loadInsights(stores);
   const stopObserving = autorun(() => stores.insights.state);

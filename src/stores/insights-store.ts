@@ -28,9 +28,7 @@ export interface Insights {
 }
 
 type InsightsState =
-  | { status: 'loading' }
-  | { status: 'failed' }
-  | { status: 'ready'; insights: Insights };
+  { status: 'loading' } | { status: 'failed' } | { status: 'ready'; insights: Insights };
 
 /**
  * Computes insights on request. Screens observe the snapshot in `state` and not the journal, so a

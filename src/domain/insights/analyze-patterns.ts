@@ -12,7 +12,7 @@ import type { LocalDate } from '../time/local-date';
 
 export const PATTERN_DAY_COUNT = 90;
 
-export interface FactorCoverage extends Pick<Factor, 'id' | 'kind' | 'name'> {
+interface FactorCoverage extends Pick<Factor, 'id' | 'kind' | 'name'> {
   hasPattern: boolean;
   /** The outcomes that were tested against this factor and showed no pattern. */
   inconclusiveOutcomeNames: string[];
@@ -20,9 +20,15 @@ export interface FactorCoverage extends Pick<Factor, 'id' | 'kind' | 'name'> {
   missingDayCount: number;
 }
 
+interface OutcomeCoverage extends Pick<Outcome, 'id' | 'kind' | 'name'> {
+  /** The least number of further days that would permit a test. 0 if the outcome was tested. */
+  missingDayCount: number;
+}
+
 export interface PatternAnalysis {
   patterns: FormattedPattern[];
   factorCoverages: FactorCoverage[];
+  outcomeCoverages: OutcomeCoverage[];
   /** The number of days in the largest comparison. */
   pairedDayCount: number;
   /** The least number of further days that would permit any test. 0 if a test was made. */
@@ -86,6 +92,12 @@ export function analyzePatterns(
     factorCoverages: factors.map((factor) =>
       summarizeCoverage(factor, outcomes, comparisons, patterns),
     ),
+    outcomeCoverages: outcomes.map(({ id, kind, name }) => ({
+      id,
+      kind,
+      name,
+      missingDayCount: countMissingDays(comparisons.filter(({ outcomeId }) => outcomeId === id)),
+    })),
     pairedDayCount: max(comparisons, ({ dayIndexes }) => dayIndexes.length) ?? 0,
     missingDayCount: countMissingDays(comparisons),
   };

@@ -76,11 +76,14 @@ test('merges triggers that differ in letter case', () => {
   expect(getValues('trigger/heat', ...dailyEntries)).toEqual([1, 1]);
 });
 
-test.each(['symptom', 'episode'] as const)('builds no factor from a trigger on a %s entry', (kind) => {
-  const entry = createEntryFixture(kind, { triggerTags: ['Heat'] });
+test.each(['symptom', 'episode'] as const)(
+  'builds no factor from a trigger on a %s entry',
+  (kind) => {
+    const entry = createEntryFixture(kind, { triggerTags: ['Heat'] });
 
-  expect(getValues('trigger/heat', [entry, createCheckIn()])).toBeUndefined();
-});
+    expect(getValues('trigger/heat', [entry, createCheckIn()])).toBeUndefined();
+  },
+);
 
 test('excludes the same day for exertion only', () => {
   const checkIn = createCheckIn({

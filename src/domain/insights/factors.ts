@@ -23,14 +23,7 @@ const EFFORT_NAMES = [
 export type IntakeTargets = Pick<Settings, 'fluidTargetMl' | 'sodiumTargetMg'>;
 
 export type FactorKind =
-  | 'fluid'
-  | 'sodium'
-  | 'exercise'
-  | 'effort'
-  | 'sleep'
-  | 'steps'
-  | 'skippedDose'
-  | 'trigger';
+  'fluid' | 'sodium' | 'exercise' | 'effort' | 'sleep' | 'steps' | 'skippedDose' | 'trigger';
 
 export interface Factor extends FactorSeries {
   kind: FactorKind;

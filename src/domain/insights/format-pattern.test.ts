@@ -45,7 +45,10 @@ test.each([
   ['Likely 1,4 to 3,2 points higher', { decimalSeparator: ',' }],
   ['Likely 0.8 to 2.6 points lower', { effect: -1.7 }],
   ['Likely 2.3 points higher', { marginOfError: 0 }],
-  ['Likely 70 to 100 percentage points higher', { outcome: MALAISE, effect: 0.9, marginOfError: 0.2 }],
+  [
+    'Likely 70 to 100 percentage points higher',
+    { outcome: MALAISE, effect: 0.9, marginOfError: 0.2 },
+  ],
 ])('writes the interval "%s"', (expectedText, overrides) => {
   expect(formatFixture(overrides).intervalText).toBe(expectedText);
 });

@@ -102,7 +102,10 @@ export function formatPattern(
   locale: Locale,
 ): FormattedPattern {
   const { max } = OUTCOME_SCALES[outcome.kind];
-  const formatGroup = ({ dates, values, mean }: DayGroup, conditionText?: string): FormattedGroup => ({
+  const formatGroup = (
+    { dates, values, mean }: DayGroup,
+    conditionText?: string,
+  ): FormattedGroup => ({
     label: formatGroupLabel(conditionText, pattern.lagDays),
     dates,
     valueTexts: values.map((value) => formatDayValue(value, outcome, locale)),

@@ -27,7 +27,9 @@ test('distinguishes a rating of 0 from an unrated symptom', () => {
 });
 
 test('averages the energy ratings of a day', () => {
-  const entries = [2, 5, undefined].map((energy) => createEntryFixture('mood', { mood: 3, energy }));
+  const entries = [2, 5, undefined].map((energy) =>
+    createEntryFixture('mood', { mood: 3, energy }),
+  );
 
   expect(getValues('energy', entries)).toEqual([3.5]);
 });

@@ -34,7 +34,9 @@ test.each([
 });
 
 test('assigns no time of day to an imported entry', () => {
-  const [{ entryCountsByPeriod }] = countEntries(createEntryFixture('symptom', { source: 'import' }));
+  const [{ entryCountsByPeriod }] = countEntries(
+    createEntryFixture('symptom', { source: 'import' }),
+  );
 
   expect(entryCountsByPeriod).toEqual({ Morning: 0, Afternoon: 0, Evening: 0, Night: 0 });
 });

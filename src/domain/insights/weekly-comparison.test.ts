@@ -7,7 +7,9 @@ const createDrink = (fluidMl) => createEntryFixture('intake', { fluidMl });
 
 /** The keys count days back from the last day, which is 1. */
 function compareEntries(entriesByAge, contextOverrides = {}) {
-  const days = Array.from({ length: 20 }, (_, index) => ({ entries: entriesByAge[20 - index] ?? [] }));
+  const days = Array.from({ length: 20 }, (_, index) => ({
+    entries: entriesByAge[20 - index] ?? [],
+  }));
   return compareWeeks(days, { ...createTestStores().stores.formatContext, ...contextOverrides });
 }
 
@@ -30,7 +32,10 @@ test('assigns 7 days to each week', () => {
 });
 
 test('averages daily fluid totals over the logged days only', () => {
-  const [fluid] = compareEntries({ 1: [createDrink(500), createDrink(1500)], 3: [createDrink(1000)] });
+  const [fluid] = compareEntries({
+    1: [createDrink(500), createDrink(1500)],
+    3: [createDrink(1000)],
+  });
 
   expect(fluid.currentWeek).toEqual({ meanText: '1500', loggedDayCount: 2 });
 });

@@ -1,9 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 
-import { FACTOR_APPEARANCES } from './factor-appearances';
 import { InsightsLoader } from './insights-loader';
-import type { FactorCoverage } from '../../domain/insights/analyze-patterns';
+import { SERIES_APPEARANCES } from './series-appearances';
+import type { PatternAnalysis } from '../../domain/insights/analyze-patterns';
 import { MIN_NON_MODAL_DAY_COUNT, MIN_PAIRED_DAY_COUNT } from '../../domain/insights/comparisons';
 import { formatMissingDays, formatNameList } from '../../domain/insights/format-coverage';
 import { Card } from '../../ui/card';
@@ -14,44 +14,45 @@ import { InfoRow } from '../../ui/list-row';
 import { StackScreen } from '../../ui/screen/stack-screen';
 import { SectionHeader } from '../../ui/section-header';
 
+interface CoverageRow {
+  id: string;
+  kind: keyof typeof SERIES_APPEARANCES;
+  name: string;
+  subtitle: string;
+}
+
 interface CoverageSectionProps {
   title: string;
   footnote: string;
-  coverages: readonly FactorCoverage[];
-  formatSubtitle: (coverage: FactorCoverage) => string;
+  rows: readonly CoverageRow[];
 }
 
-function CoverageSection({
-  title,
-  footnote,
-  coverages,
-  formatSubtitle,
-}: CoverageSectionProps): ReactNode {
-  if (coverages.length === 0) return null;
+function CoverageSection({ title, footnote, rows }: CoverageSectionProps): ReactNode {
+  if (rows.length === 0) return null;
   return (
     <>
       <SectionHeader title={title} />
       <Footnote text={footnote} />
       <ListCard>
-        {coverages.map((coverage) => (
-          <InfoRow
-            key={coverage.id}
-            {...FACTOR_APPEARANCES[coverage.kind]}
-            title={coverage.name}
-            subtitle={formatSubtitle(coverage)}
-          />
+        {rows.map(({ id, kind, name, subtitle }) => (
+          <InfoRow key={id} {...SERIES_APPEARANCES[kind]} title={name} subtitle={subtitle} />
         ))}
       </ListCard>
     </>
   );
 }
 
-function CoverageList({ coverages }: { coverages: readonly FactorCoverage[] }): ReactNode {
-  const inconclusiveCoverages = coverages.filter(
-    ({ inconclusiveOutcomeNames }) => inconclusiveOutcomeNames.length > 0,
-  );
-  const untestedCoverages = coverages.filter(({ missingDayCount }) => missingDayCount > 0);
-  if (inconclusiveCoverages.length + untestedCoverages.length === 0) {
+function CoverageList({ analysis }: { analysis: PatternAnalysis }): ReactNode {
+  const inconclusiveRows = analysis.factorCoverages
+    .filter(({ inconclusiveOutcomeNames }) => inconclusiveOutcomeNames.length > 0)
+    .map((coverage) => ({
+      ...coverage,
+      subtitle: `With ${formatNameList(coverage.inconclusiveOutcomeNames)}`,
+    }));
+  const untestedRows = [...analysis.outcomeCoverages, ...analysis.factorCoverages]
+    .filter(({ missingDayCount }) => missingDayCount > 0)
+    .map((coverage) => ({ ...coverage, subtitle: formatMissingDays(coverage.missingDayCount) }));
+  if (inconclusiveRows.length + untestedRows.length === 0) {
     return (
       <Card>
         <EmptyState
@@ -67,14 +68,12 @@ function CoverageList({ coverages }: { coverages: readonly FactorCoverage[] }): 
       <CoverageSection
         title="No clear pattern yet"
         footnote="This doesn’t rule out a link. A small one can be hidden by everyday ups and downs."
-        coverages={inconclusiveCoverages}
-        formatSubtitle={(coverage) => `With ${formatNameList(coverage.inconclusiveOutcomeNames)}`}
+        rows={inconclusiveRows}
       />
       <CoverageSection
         title="Not compared yet"
         footnote={`Each needs ${MIN_PAIRED_DAY_COUNT} logged days, with ${MIN_NON_MODAL_DAY_COUNT} that differ from the usual.`}
-        coverages={untestedCoverages}
-        formatSubtitle={(coverage) => formatMissingDays(coverage.missingDayCount)}
+        rows={untestedRows}
       />
     </>
   );
@@ -84,7 +83,7 @@ export function ComparedScreen(): ReactNode {
   return (
     <StackScreen title="What was compared">
       <InsightsLoader>
-        {({ patternAnalysis }) => <CoverageList coverages={patternAnalysis.factorCoverages} />}
+        {({ patternAnalysis }) => <CoverageList analysis={patternAnalysis} />}
       </InsightsLoader>
     </StackScreen>
   );

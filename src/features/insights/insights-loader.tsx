@@ -13,13 +13,19 @@ interface InsightsLoaderProps {
   children: (insights: Insights) => ReactNode;
 }
 
-/** Refreshes the insights each time that its screen gains focus, after the screen has rendered. */
+/** Keeps the insights current while its screen has the focus. They are computed after rendering. */
 export const InsightsLoader = observer(function InsightsLoader({
   children: renderInsights,
 }: InsightsLoaderProps): ReactNode {
-  const { insights } = useStores();
+  const { insights, journal } = useStores();
   const loadInsights = useCallback(() => void insights.loadInsights(), [insights]);
-  useFocusEffect(loadInsights);
+  useFocusEffect(
+    useCallback(() => {
+      loadInsights();
+      // The entry sheet can edit a listed day while this screen keeps the focus.
+      return journal.addChangeListener(loadInsights);
+    }, [journal, loadInsights]),
+  );
 
   switch (insights.state.status) {
     case 'loading':

@@ -49,7 +49,9 @@ describe('a pattern card', () => {
 
   test('has a sentence, both groups and an interval', () => {
     expect(screen.getByRole('heading', { name: PATTERN_SENTENCE })).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^After unpaced exercise, 18 days, \d\.\d of 10$/)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/^After unpaced exercise, 18 days, \d\.\d of 10$/),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Other days, 70 days, \d\.\d of 10$/)).toBeOnTheScreen();
     expect(screen.getByText(/^Likely 3\.\d to 4\.\d points higher$/)).toBeOnTheScreen();
   });
@@ -77,6 +79,26 @@ describe('a pattern card', () => {
     expect(screen.getByText('2 days earlier · Mon, Jan 4')).toBeOnTheScreen();
     expect(screen.getByText('Not paced')).toBeOnTheScreen();
   });
+});
+
+test('updates a listed day after its entry is edited', async () => {
+  await renderInsights(createDelayedFatigueEntries());
+  await pressButton(/^See the days/);
+  await pressButton(/^Wed, Jan 6/);
+  await pressButton(/^Fatigue, [678] of 10/);
+  await selectRadio(/^10 of 10/);
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: /^Wed, Jan 6, Fatigue 10 of 10/ })).toBeOnTheScreen();
+});
+
+test('lists an outcome with too few days as not compared', async () => {
+  await renderInsights([...createUnrelatedEntries(), ...createDailyEntries('dailyCheckIn', 5)]);
+
+  await pressButton('See what was compared');
+
+  expect(screen.getByText('Crash days').parent).toHaveTextContent(/At least 25 more days needed/);
 });
 
 test('says how many more days are needed', async () => {

@@ -38,7 +38,9 @@ export function InsightsScreen(): ReactNode {
         {({ patternAnalysis, weeklyComparisons, symptomCounts }) => (
           <>
             <PatternList analysis={patternAnalysis} />
-            {weeklyComparisons.length === 0 && patternAnalysis.pairedDayCount === 0 && <FirstEntryCard />}
+            {weeklyComparisons.length === 0 && patternAnalysis.pairedDayCount === 0 && (
+              <FirstEntryCard />
+            )}
             <WeeklySection comparisons={weeklyComparisons} />
             <TriggerSection symptomCounts={symptomCounts} />
             <TimeOfDaySection symptomCounts={symptomCounts} />

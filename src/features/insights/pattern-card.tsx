@@ -3,9 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FACTOR_APPEARANCES } from './factor-appearances';
 import { formatSpokenMean, MeanText } from './mean-text';
 import { PatternHeading } from './pattern-heading';
+import { SERIES_APPEARANCES } from './series-appearances';
 import type { FormattedGroup, FormattedPattern } from '../../domain/insights/format-pattern';
 import { formatCount } from '../../domain/locale/format-number';
 import { Card } from '../../ui/card';
@@ -50,7 +50,7 @@ export function PatternCard({ pattern }: { pattern: FormattedPattern }): ReactNo
   return (
     <Card style={styles.card}>
       <PatternHeading pattern={pattern} />
-      <GroupBar group={pattern.exposedGroup} color={FACTOR_APPEARANCES[pattern.factorKind].tone} />
+      <GroupBar group={pattern.exposedGroup} color={SERIES_APPEARANCES[pattern.factorKind].tone} />
       <GroupBar group={pattern.unexposedGroup} color="outline" />
       {pattern.sameDayNote !== undefined && (
         <Text variant="caption" color="textSecondary">

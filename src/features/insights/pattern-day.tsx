@@ -28,7 +28,13 @@ const DayEntries = observer(function DayEntries({
   const stepTotal = stepTotals.findTotal(date);
   return (
     <>
-      <Text role="heading" variant="secondary" weight="semibold" color="textSecondary" style={styles.title}>
+      <Text
+        role="heading"
+        variant="secondary"
+        weight="semibold"
+        color="textSecondary"
+        style={styles.title}
+      >
         {title}
         {stepTotal && ` · ${formatCount(stepTotal.stepCount, 'step')}`}
       </Text>

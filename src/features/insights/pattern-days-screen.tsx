@@ -24,13 +24,14 @@ function PatternDays({ pattern }: { pattern: FormattedPattern }): ReactNode {
     <>
       <Card>
         <PatternHeading pattern={pattern} />
-<View role="radiogroup" aria-label="Days to show">
-        <ChoiceChips
-          options={GROUP_FIELDS}
-          getTitle={(field) => pattern[field].label}
-          value={groupField}
-          onSelect={setGroupField}
-        /></View>
+        <View role="radiogroup" aria-label="Days to show">
+          <ChoiceChips
+            options={GROUP_FIELDS}
+            getTitle={(field) => pattern[field].label}
+            value={groupField}
+            onSelect={setGroupField}
+          />
+        </View>
       </Card>
       <SectionHeader
         title={formatCount(dates.length, 'day')}

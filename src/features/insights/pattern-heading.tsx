@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FACTOR_APPEARANCES } from './factor-appearances';
+import { SERIES_APPEARANCES } from './series-appearances';
 import type { FormattedPattern } from '../../domain/insights/format-pattern';
 import { IconTile } from '../../ui/icon-tile';
 import { Text } from '../../ui/text';
@@ -12,8 +12,14 @@ export function PatternHeading({ pattern }: { pattern: FormattedPattern }): Reac
   const isStacked = useIsStackedLayout();
   return (
     <View style={[styles.heading, !isStacked && styles.row]}>
-      <IconTile {...FACTOR_APPEARANCES[pattern.factorKind]} />
-      <Text role="heading" variant="navigationTitle" weight="bold" maxFontSizeMultiplier={2} style={styles.sentence}>
+      <IconTile {...SERIES_APPEARANCES[pattern.factorKind]} />
+      <Text
+        role="heading"
+        variant="navigationTitle"
+        weight="bold"
+        maxFontSizeMultiplier={2}
+        style={styles.sentence}
+      >
         {pattern.sentence}
       </Text>
     </View>

@@ -65,7 +65,8 @@ export const TimeOfDaySection = observer(function TimeOfDaySection({
   if (rows.length === 0) return null;
 
   const startTexts = DAY_PERIODS.map(
-    (period) => `${period.toLowerCase()} from ${formatTime(DAY_PERIOD_START_TIMES[period], locale)}`,
+    (period) =>
+      `${period.toLowerCase()} from ${formatTime(DAY_PERIOD_START_TIMES[period], locale)}`,
   );
   return (
     <>
