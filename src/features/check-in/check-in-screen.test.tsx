@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createCheckInFixture, YESTERDAY } from '../../../tests/support/check-in-fixtures';
+import { renderAppWithReminders, tapNotification } from '../../../tests/support/reminder-app';
+import { createTrackingReminder } from '../../../tests/support/reminder-fixtures';
 import { renderApp } from '../../../tests/support/render-app';
 import { pressButton, selectRadio } from '../../../tests/support/user-actions';
-import { MS_PER_DAY } from '../../domain/time/duration';
+import { MS_PER_DAY, MS_PER_HOUR } from '../../domain/time/duration';
 
 const PREVIOUS_CHECK_IN = createCheckInFixture(YESTERDAY, { Fatigue: 8 });
 
@@ -36,6 +38,17 @@ test('asks before a stored check-in replaces unsaved answers', async () => {
 
   await selectDay('Yesterday, Checked in');
   await app.pressDialogButton('Keep editing');
+
+  expect(screen.getByRole('radio', { name: '2 of 10, Fatigue' })).toBeChecked();
+});
+
+test('keeps unsaved answers when a reminder opens the check-in again', async () => {
+  const reminder = createTrackingReminder({ entryKind: 'dailyCheckIn' });
+  const app = await renderAppWithReminders([reminder], { url: `/check-in?date=${YESTERDAY}` });
+  await selectRadio('2 of 10, Fatigue');
+  await app.resumeApp(MS_PER_HOUR);
+
+  await tapNotification(app, reminder.label);
 
   expect(screen.getByRole('radio', { name: '2 of 10, Fatigue' })).toBeChecked();
 });

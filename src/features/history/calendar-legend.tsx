@@ -63,7 +63,7 @@ export function CalendarLegend(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  legend: { gap: spacing.sm, paddingHorizontal: spacing.xs },
+  legend: { gap: spacing.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.sm,
   },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   label: { flexShrink: 1 },
   swatch: {
     minWidth: spacing.xl,
