@@ -157,7 +157,10 @@ export class FakeNotificationService implements NotificationService {
     this.sendResponse(notification, action);
   }
 
-  sendResponse({ identifier, deliveredAtMs }: DeliveredNotification, action: NotificationResponse['action']): void {
+  sendResponse(
+    { identifier, deliveredAtMs }: DeliveredNotification,
+    action: NotificationResponse['action'],
+  ): void {
     if (action === 'open') void this.dismissNotification(identifier);
     const response = { identifier, action, deliveredAtMs };
     if (this.responseListener) this.responseListener(response);

@@ -31,7 +31,11 @@ export const SAMPLE_REMINDERS: readonly Reminder[] = [
     entryKind: 'vitals',
     weekdays: [1, 3, 5],
   },
-  { ...createCommonFields('How was today?', ['20:30']), kind: 'tracking', entryKind: 'dailyCheckIn' },
+  {
+    ...createCommonFields('How was today?', ['20:30']),
+    kind: 'tracking',
+    entryKind: 'dailyCheckIn',
+  },
   {
     ...createCommonFields('Weekly standing test', ['10:00']),
     kind: 'tracking',

@@ -25,7 +25,10 @@ export const NotificationBanner = observer(function NotificationBanner({
   }, [notifications]);
 
   useEffect(() => {
-    const timer = setTimeout(() => setPresentedNotifications(deliveredNotifications), BANNER_DURATION_MS);
+    const timer = setTimeout(
+      () => setPresentedNotifications(deliveredNotifications),
+      BANNER_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [deliveredNotifications]);
 

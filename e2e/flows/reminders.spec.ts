@@ -5,7 +5,9 @@ import { test } from '../support/fixtures';
 const GRANTED_STATES = { notifications: { permission: 'granted' } };
 
 function advanceToNextNotification(app) {
-  return app.useDevPanel((panel) => panel.getByRole('button', { name: 'Advance to the next notification' }).click());
+  return app.useDevPanel((panel) =>
+    panel.getByRole('button', { name: 'Advance to the next notification' }).click(),
+  );
 }
 
 test('a new tracking reminder fires and opens its form', async ({ app, page }) => {

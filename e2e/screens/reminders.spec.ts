@@ -21,18 +21,34 @@ async function fillScheduleOverLimit(app) {
 
 defineScreenState('reminders', createLaunchOptions('/reminders'));
 defineScreenState('reminders-empty', createLaunchOptions('/reminders', {}, 0));
-defineScreenState('reminders-requestable', createLaunchOptions('/reminders', { permission: 'requestable' }));
-defineScreenState('reminders-blocked', createLaunchOptions('/reminders', { permission: 'blocked' }));
-defineScreenState('reminders-failed', createLaunchOptions('/reminders', { isSchedulingFailing: true }));
-defineScreenState('reminders-inexact', createLaunchOptions('/reminders', { hasExactAlarmPermission: false }));
+defineScreenState(
+  'reminders-requestable',
+  createLaunchOptions('/reminders', { permission: 'requestable' }),
+);
+defineScreenState(
+  'reminders-blocked',
+  createLaunchOptions('/reminders', { permission: 'blocked' }),
+);
+defineScreenState(
+  'reminders-failed',
+  createLaunchOptions('/reminders', { isSchedulingFailing: true }),
+);
+defineScreenState(
+  'reminders-inexact',
+  createLaunchOptions('/reminders', { hasExactAlarmPermission: false }),
+);
 
-defineScreenState('reminders-longest-text', createLaunchOptions('/reminders/edit', {}, 0), async (app) => {
-  await app.pressButton('Add a medication');
-  await app.fillField('Name', LONGEST_NAME);
-  await app.pressButton('Add');
-  await app.fillField('Label', LONGEST_LABEL);
-  await app.pressButton('Save');
-});
+defineScreenState(
+  'reminders-longest-text',
+  createLaunchOptions('/reminders/edit', {}, 0),
+  async (app) => {
+    await app.pressButton('Add a medication');
+    await app.fillField('Name', LONGEST_NAME);
+    await app.pressButton('Add');
+    await app.fillField('Label', LONGEST_LABEL);
+    await app.pressButton('Save');
+  },
+);
 
 defineScreenState('reminders-limit', createLaunchOptions('/reminders/edit'), async (app) => {
   await fillScheduleOverLimit(app);
@@ -41,7 +57,10 @@ defineScreenState('reminders-limit', createLaunchOptions('/reminders/edit'), asy
   await app.getControl('switch', 'Medication reminder').click();
 });
 
-defineScreenState('reminder-editor-new', createLaunchOptions('/reminders/edit', { permission: 'requestable' }, 0));
+defineScreenState(
+  'reminder-editor-new',
+  createLaunchOptions('/reminders/edit', { permission: 'requestable' }, 0),
+);
 defineScreenState('reminder-editor-medication', createLaunchOptions('/reminders'), (app) =>
   app.pressButton(/^Daytime tablets/),
 );
@@ -54,16 +73,21 @@ defineScreenState('reminder-editor-limit', createLaunchOptions('/reminders/edit'
 });
 
 defineScreenState('dose-due', createLaunchOptions('/'));
-defineScreenState('dose-due-many', { ...createLaunchOptions('/'), startTime: '2027-01-09T06:00:00-08:00' }, (app) =>
-  app.page.evaluate(() => {
-    const { clock, lifecycle, notifications } = window.preview.services;
-    notifications.setPermission('blocked');
-    clock.setTime('2027-01-09T07:45:00-08:00');
-    lifecycle.returnToForeground();
-  }),
+defineScreenState(
+  'dose-due-many',
+  { ...createLaunchOptions('/'), startTime: '2027-01-09T06:00:00-08:00' },
+  (app) =>
+    app.page.evaluate(() => {
+      const { clock, lifecycle, notifications } = window.preview.services;
+      notifications.setPermission('blocked');
+      clock.setTime('2027-01-09T07:45:00-08:00');
+      lifecycle.returnToForeground();
+    }),
 );
 defineScreenState('dose-logged', createLaunchOptions('/'), (app) => app.pressButton(/^Taken, /));
-defineScreenState('dose-form-due', createLaunchOptions('/'), (app) => app.pressButton(/^Midodrine 5 mg, Due/));
+defineScreenState('dose-form-due', createLaunchOptions('/'), (app) =>
+  app.pressButton(/^Midodrine 5 mg, Due/),
+);
 defineScreenState('dose-form-logged', createLaunchOptions('/'), async (app) => {
   await app.pressButton('Medication');
   await app.selectRadio(/^Fludrocortisone/);
@@ -71,7 +95,9 @@ defineScreenState('dose-form-logged', createLaunchOptions('/'), async (app) => {
 });
 
 defineScreenState('notification-banner', createLaunchOptions('/'), async (app) => {
-  await app.useDevPanel((panel) => panel.getByRole('button', { name: 'Advance to the next notification' }).click());
+  await app.useDevPanel((panel) =>
+    panel.getByRole('button', { name: 'Advance to the next notification' }).click(),
+  );
   await app.page.getByRole('region', { name: 'Notification' }).waitFor();
 });
 

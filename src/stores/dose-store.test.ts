@@ -1,11 +1,19 @@
 import { createEntryFixture, MIDODRINE, TODAY } from '../../tests/support/entry-fixtures';
-import { createMedicationReminder, createStoresWithReminders } from '../../tests/support/reminder-fixtures';
+import {
+  createMedicationReminder,
+  createStoresWithReminders,
+} from '../../tests/support/reminder-fixtures';
 import { createRandomId } from '../domain/ids';
 import { deriveDoseEntryId } from '../domain/reminders/scheduled-dose';
 
 const REMINDER = createMedicationReminder({ times: ['05:00', '09:00'] });
 const DOSE = { reminder: REMINDER, medicationId: MIDODRINE.id, date: TODAY, time: '09:00' };
-const DRAFT = { kind: 'medication', medicationId: MIDODRINE.id, dose: '2.5 mg', doseStatus: 'taken' };
+const DRAFT = {
+  kind: 'medication',
+  medicationId: MIDODRINE.id,
+  dose: '2.5 mg',
+  doseStatus: 'taken',
+};
 
 let stores;
 let services;
@@ -27,7 +35,9 @@ function logAndEditDose(changes) {
 test('logs the usual amount at the current time', () => {
   stores.doses.logDose(DOSE, 'take');
 
-  expect(stores.journal.getEntries(TODAY)).toMatchObject([{ ...DRAFT, occurredAt: '2027-01-09T09:41:00-08:00' }]);
+  expect(stores.journal.getEntries(TODAY)).toMatchObject([
+    { ...DRAFT, occurredAt: '2027-01-09T09:41:00-08:00' },
+  ]);
 });
 
 test('logs a dose as late more than 60 minutes after its time', () => {
@@ -107,7 +117,9 @@ test('records the skip of a past day’s dose at its scheduled time', () => {
 });
 
 test('counts an entry that was logged before the reminder existed', () => {
-  stores.journal.saveEntry(createEntryFixture('medication', { occurredAt: '2027-01-09T09:05:00-08:00' }));
+  stores.journal.saveEntry(
+    createEntryFixture('medication', { occurredAt: '2027-01-09T09:05:00-08:00' }),
+  );
 
   expect(listUnloggedTimes()).toEqual([]);
 });
@@ -143,7 +155,10 @@ describe.each([
 
 test('ignores a skipped dose as the last one taken', () => {
   const takenEntry = createEntryFixture('medication', { occurredAt: '2027-01-08T09:00:00-08:00' });
-  stores.journal.applyBatch([takenEntry, createEntryFixture('medication', { doseStatus: 'skipped' })]);
+  stores.journal.applyBatch([
+    takenEntry,
+    createEntryFixture('medication', { doseStatus: 'skipped' }),
+  ]);
 
   expect(stores.doses.lastTakenEntries.get(MIDODRINE.id)).toEqual(takenEntry);
 });

@@ -5,10 +5,7 @@ import type { RootStore } from './root-store';
 import { getEarliestEntryDate } from '../domain/entries/entry-time';
 import { formatTimestamp } from '../domain/locale/format-date';
 import { LAST_TAKEN_DAY_LIMIT } from '../domain/medications/format-last-taken';
-import {
-  DOSE_STATUS_LABELS,
-  type MedicationEntry,
-} from '../domain/medications/medication-entry';
+import { DOSE_STATUS_LABELS, type MedicationEntry } from '../domain/medications/medication-entry';
 import type { DoseRules } from '../domain/medications/medication-form';
 import { getRequestIdentifier } from '../domain/reminders/reminder-requests';
 import {
@@ -86,7 +83,9 @@ export class DoseStore {
   ): DoseContext {
     const { device, reminders } = this.root;
     const medicationReminders = medicationId ? reminders.listMedicationReminders(medicationId) : [];
-    const doses = listDosesDueAt(medicationReminders, occurredAt).map((dose) => this.attachEntry(dose));
+    const doses = listDosesDueAt(medicationReminders, occurredAt).map((dose) =>
+      this.attachEntry(dose),
+    );
     const dueDose = doses.find((dose) => !dose.entry);
     if (!dueDose) {
       return { dueDose: doses.at(-1), defaultStatus: 'taken', isDoseLogged: doses.length > 0 };
@@ -115,7 +114,8 @@ export class DoseStore {
         kind: 'medication',
         medicationId: dose.medicationId,
         dose: medications.findItem(dose.medicationId)?.dose ?? '',
-        doseStatus: action === 'skip' ? 'skipped' : getDefaultDoseStatus(dose, now, device.timeZone),
+        doseStatus:
+          action === 'skip' ? 'skipped' : getDefaultDoseStatus(dose, now, device.timeZone),
         occurredAt: isPastDaySkip ? combineDateAndTime(dose.date, dose.time, device.timeZone) : now,
       }),
     );

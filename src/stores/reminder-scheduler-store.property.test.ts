@@ -1,7 +1,10 @@
 import * as fc from 'fast-check';
 
 import { MIDODRINE } from '../../tests/support/entry-fixtures';
-import { createMedicationReminder, createStoresWithReminders } from '../../tests/support/reminder-fixtures';
+import {
+  createMedicationReminder,
+  createStoresWithReminders,
+} from '../../tests/support/reminder-fixtures';
 import { deriveId } from '../domain/ids';
 import { ALL_WEEKDAYS } from '../domain/reminders/reminder';
 import { computeRequiredRequests } from '../domain/reminders/reminder-requests';
@@ -34,7 +37,9 @@ const operationArbitrary = fc.oneof(
 );
 
 /** `microtaskCount` varies how far a reconciliation gets before the next operation. */
-const stepsArbitrary = fc.array(fc.record({ operation: operationArbitrary, microtaskCount: fc.nat(40) }));
+const stepsArbitrary = fc.array(
+  fc.record({ operation: operationArbitrary, microtaskCount: fc.nat(40) }),
+);
 
 function applyOperation([type, argument], stores, services) {
   switch (type) {
@@ -72,7 +77,9 @@ test('schedules exactly the required requests after any edits and permission cha
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     const { requiredRequests, scheduledRequests } = await runSteps(steps);
 
-    expect(new Set(scheduledRequests)).toEqual(new Set([STANDING_TEST_PROMPT, ...requiredRequests]));
+    expect(new Set(scheduledRequests)).toEqual(
+      new Set([STANDING_TEST_PROMPT, ...requiredRequests]),
+    );
   });
 
   await fc.assert(property, { seed: 2027, numRuns: 150 });

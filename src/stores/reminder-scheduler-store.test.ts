@@ -23,7 +23,12 @@ function scheduleStandingTestPrompts(notifications, promptCount) {
   const trigger = { type: 'date', epochMs: Date.now() + MS_PER_MINUTE };
   return Promise.all(
     Array.from({ length: promptCount }, (_, index) =>
-      notifications.scheduleNotification({ identifier: `standing-test-${index}`, title: 'Prompt', body: '', trigger }),
+      notifications.scheduleNotification({
+        identifier: `standing-test-${index}`,
+        title: 'Prompt',
+        body: '',
+        trigger,
+      }),
     ),
   );
 }
@@ -44,7 +49,9 @@ test('schedules only 10:15 after a reminder moves from 09:00 to 10:15', async ()
 });
 
 test('fires at 20:00 local time after a time-zone change', async () => {
-  const { clock, lifecycle, notifications } = await launchStores([{ ...REMINDER, times: ['20:00'] }]);
+  const { clock, lifecycle, notifications } = await launchStores([
+    { ...REMINDER, times: ['20:00'] },
+  ]);
 
   clock.setTimeZone('America/New_York');
   lifecycle.returnToForeground();
@@ -77,7 +84,10 @@ test('keeps a standing test’s prompt when the last reminder is deleted', async
 });
 
 test('replaces a request at the limit while four standing-test prompts are scheduled', async () => {
-  const { stores, notifications } = await launchStores([REMINDER, createReminderWithRequestCount(59)]);
+  const { stores, notifications } = await launchStores([
+    REMINDER,
+    createReminderWithRequestCount(59),
+  ]);
   await scheduleStandingTestPrompts(notifications, 4);
 
   stores.reminders.saveReminder({ ...REMINDER, times: ['10:15'] });

@@ -53,7 +53,9 @@ test('restores a disabled Monday reminder without scheduling it', async () => {
 test('restores a reminder beyond the limit as disabled', async () => {
   const { stores } = await createStoresWithReminders([]);
 
-  const disabledCount = stores.reminders.replaceReminders([59, 2, 1].map(createReminderWithRequestCount));
+  const disabledCount = stores.reminders.replaceReminders(
+    [59, 2, 1].map(createReminderWithRequestCount),
+  );
 
   expect(disabledCount).toBe(1);
   expect(stores.reminders.value.map((reminder) => reminder.isEnabled)).toEqual([true, false, true]);
@@ -69,7 +71,10 @@ test('restores a reminder of an archived medication as disabled', async () => {
 });
 
 test('disables only the reminders of the given medication', async () => {
-  const { stores } = await createStoresWithReminders([createMedicationReminder(), createTrackingReminder()]);
+  const { stores } = await createStoresWithReminders([
+    createMedicationReminder(),
+    createTrackingReminder(),
+  ]);
 
   stores.reminders.disableMedicationReminders(MIDODRINE.id);
 

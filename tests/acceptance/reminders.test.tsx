@@ -71,7 +71,9 @@ describe('check 8: reminder fires', () => {
     ['standingTest', 'Standing test'],
     ['dailyCheckIn', 'Daily check-in'],
   ])('opens the %s form on a cold start', async (entryKind, expectedHeading) => {
-    const app = await renderAppWithReminders([createTrackingReminder({ entryKind, times: ['09:43'] })]);
+    const app = await renderAppWithReminders([
+      createTrackingReminder({ entryKind, times: ['09:43'] }),
+    ]);
 
     await launchFromNotification(app, 'Journal');
 
@@ -125,7 +127,9 @@ describe('notification actions', () => {
 });
 
 test('check 12: leaves no reminder scheduled after erasing all data', async () => {
-  const app = await renderAppWithReminders([DOSE_REMINDER, createTrackingReminder()], { url: '/erase' });
+  const app = await renderAppWithReminders([DOSE_REMINDER, createTrackingReminder()], {
+    url: '/erase',
+  });
   await fillField('Type DELETE to confirm', 'DELETE');
 
   await pressButton('Erase everything');

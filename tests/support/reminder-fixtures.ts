@@ -30,7 +30,10 @@ export function createTrackingReminder(overrides = {}): Reminder {
 
 /** An every-day reminder that requires `requestCount` requests, at most 60. */
 export function createReminderWithRequestCount(requestCount: number) {
-  const times = Array.from({ length: requestCount }, (_, minute) => `12:${String(minute).padStart(2, '0')}`);
+  const times = Array.from(
+    { length: requestCount },
+    (_, minute) => `12:${String(minute).padStart(2, '0')}`,
+  );
   return createTrackingReminder({ label: 'Frequent', times });
 }
 

@@ -9,7 +9,9 @@ function parseValues(overrides, rules = {}) {
 }
 
 test('requires a medication', () => {
-  expect(parseValues({ medicationId: undefined }).errors).toEqual({ medicationId: 'Choose a medication.' });
+  expect(parseValues({ medicationId: undefined }).errors).toEqual({
+    medicationId: 'Choose a medication.',
+  });
 });
 
 test.each([
@@ -25,5 +27,7 @@ test('uses the default status if none is selected', () => {
 });
 
 test('prefers the selected status to the default', () => {
-  expect(parseValues({ doseStatus: 'taken' }, { defaultStatus: 'late' }).output.doseStatus).toBe('taken');
+  expect(parseValues({ doseStatus: 'taken' }, { defaultStatus: 'late' }).output.doseStatus).toBe(
+    'taken',
+  );
 });

@@ -3,7 +3,9 @@ import { ALL_WEEKDAYS } from './reminder';
 import { UK_LOCALE } from '../../../dev/fakes/fake-locale-service';
 
 test('lists weekdays from the first weekday of the locale', () => {
-  expect(formatSchedule({ times: ['08:30'], weekdays: [0, 1] }, UK_LOCALE)).toBe('Mon, Sun · 08:30');
+  expect(formatSchedule({ times: ['08:30'], weekdays: [0, 1] }, UK_LOCALE)).toBe(
+    'Mon, Sun · 08:30',
+  );
 });
 
 test.each([

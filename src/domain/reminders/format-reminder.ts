@@ -48,6 +48,7 @@ export function formatNextOccurrence(
   const timestamp = toZonedTimestamp(Math.min(...triggerTimesMs), timeZone);
   const today = getLocalDate(toZonedTimestamp(nowMs, timeZone));
   const date = getLocalDate(timestamp);
-  const dateText = date === addDays(today, 1) ? 'Tomorrow' : formatRelativeDate(date, today, locale);
+  const dateText =
+    date === addDays(today, 1) ? 'Tomorrow' : formatRelativeDate(date, today, locale);
   return `${dateText} at ${formatTime(getLocalTime(timestamp), locale)}`;
 }

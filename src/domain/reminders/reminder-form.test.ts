@@ -4,7 +4,10 @@ import {
   parseReminderForm,
   suggestNextTime,
 } from './reminder-form';
-import { createMedicationReminder, createTrackingReminder } from '../../../tests/support/reminder-fixtures';
+import {
+  createMedicationReminder,
+  createTrackingReminder,
+} from '../../../tests/support/reminder-fixtures';
 
 function parseValues(overrides) {
   return parseReminderForm({ ...createDefaultReminderFormValues(), ...overrides }, () => undefined);
@@ -22,11 +25,16 @@ test.each([
 });
 
 test('sorts the times and removes duplicates', () => {
-  expect(parseValues({ times: ['15:00', '07:00', '15:00'] }).output.times).toEqual(['07:00', '15:00']);
+  expect(parseValues({ times: ['15:00', '07:00', '15:00'] }).output.times).toEqual([
+    '07:00',
+    '15:00',
+  ]);
 });
 
 test('rejects a weekly reminder without a weekday', () => {
-  expect(parseValues({ repeat: 'weekly' }).errors).toEqual({ weekdays: 'Choose at least one day.' });
+  expect(parseValues({ repeat: 'weekly' }).errors).toEqual({
+    weekdays: 'Choose at least one day.',
+  });
 });
 
 test.each([

@@ -1,5 +1,8 @@
 import { computeRequiredRequests, parseRequestIdentifier } from './reminder-requests';
-import { createMedicationReminder, createTrackingReminder } from '../../../tests/support/reminder-fixtures';
+import {
+  createMedicationReminder,
+  createTrackingReminder,
+} from '../../../tests/support/reminder-fixtures';
 import { createRandomId } from '../ids';
 
 test('shows the label and adds no medication name', () => {
@@ -18,7 +21,10 @@ test('shows the label and adds no medication name', () => {
 
 test('requires 9 requests for three medications at three times every day', () => {
   const reminders = Array.from({ length: 3 }, () =>
-    createMedicationReminder({ medicationId: createRandomId(), times: ['07:00', '11:00', '15:00'] }),
+    createMedicationReminder({
+      medicationId: createRandomId(),
+      times: ['07:00', '11:00', '15:00'],
+    }),
   );
 
   expect(computeRequiredRequests(reminders)).toHaveLength(9);
@@ -47,5 +53,8 @@ test.each([
 });
 
 test('parses the reminder id and time from an identifier', () => {
-  expect(parseRequestIdentifier('reminder/id-1/09:00/3')).toEqual({ reminderId: 'id-1', time: '09:00' });
+  expect(parseRequestIdentifier('reminder/id-1/09:00/3')).toEqual({
+    reminderId: 'id-1',
+    time: '09:00',
+  });
 });

@@ -4,7 +4,11 @@ import { createMedicationReminder } from '../../../tests/support/reminder-fixtur
 const TIME_ZONE = 'America/Los_Angeles';
 
 function createResponse(action, deliveredAt = '2027-01-08T23:30:00-08:00') {
-  return { identifier: 'reminder/id-1/23:30/daily', action, deliveredAtMs: Date.parse(deliveredAt) };
+  return {
+    identifier: 'reminder/id-1/23:30/daily',
+    action,
+    deliveredAtMs: Date.parse(deliveredAt),
+  };
 }
 
 test.each(['2027-01-08T23:30:00-08:00', '2027-01-09T00:25:00-08:00'])(
@@ -12,7 +16,11 @@ test.each(['2027-01-08T23:30:00-08:00', '2027-01-09T00:25:00-08:00'])(
   (deliveredAt) => {
     const reminder = createMedicationReminder({ id: 'id-1', times: ['23:30'] });
 
-    const target = resolveResponseTarget(createResponse('take', deliveredAt), [reminder], TIME_ZONE);
+    const target = resolveResponseTarget(
+      createResponse('take', deliveredAt),
+      [reminder],
+      TIME_ZONE,
+    );
 
     expect(target).toMatchObject({ type: 'dose', dose: { date: '2027-01-08', time: '23:30' } });
   },
@@ -26,4 +34,13 @@ test('opens the medication form for Taken on a deleted reminder', () => {
   const target = resolveResponseTarget(createResponse('take'), [], TIME_ZONE);
 
   expect(target).toEqual({ type: 'form', entryKind: 'medication' });
+});
+
+test('opens the standing test for one of its prompts', () => {
+  const response = { ...createResponse('open'), identifier: 'standing-test-3' };
+
+  expect(resolveResponseTarget(response, [], TIME_ZONE)).toEqual({
+    type: 'form',
+    entryKind: 'standingTest',
+  });
 });

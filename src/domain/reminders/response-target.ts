@@ -3,6 +3,8 @@ import { parseRequestIdentifier } from './reminder-requests';
 import type { ScheduledDose } from './scheduled-dose';
 import type { EntryKind } from '../entries/entry';
 import type { NotificationResponse } from '../notifications/notification';
+import { MEASUREMENT_MINUTES } from '../standing-test/standing-test-entry';
+import { getPromptIdentifier } from '../standing-test/test-prompts';
 import { MS_PER_DAY } from '../time/duration';
 import { addDays, type LocalDate } from '../time/local-date';
 import {
@@ -12,7 +14,7 @@ import {
   type LocalTime,
 } from '../time/zoned-timestamp';
 
-const STANDING_TEST_IDENTIFIER_PREFIX = 'standing-test-';
+const STANDING_TEST_IDENTIFIERS = MEASUREMENT_MINUTES.map(getPromptIdentifier);
 
 type ResponseTarget =
   | { type: 'form'; entryKind: EntryKind; medicationId?: string }
@@ -31,7 +33,7 @@ export function resolveResponseTarget(
   reminders: readonly Reminder[],
   timeZone: string,
 ): ResponseTarget | undefined {
-  if (identifier.startsWith(STANDING_TEST_IDENTIFIER_PREFIX)) {
+  if (STANDING_TEST_IDENTIFIERS.includes(identifier)) {
     return { type: 'form', entryKind: 'standingTest' };
   }
   const occurrence = parseRequestIdentifier(identifier);
@@ -40,7 +42,9 @@ export function resolveResponseTarget(
 
   if (action === 'open') {
     if (reminder?.kind === 'tracking') return { type: 'form', entryKind: reminder.entryKind };
-    return reminder && { type: 'form', entryKind: 'medication', medicationId: reminder.medicationId };
+    return (
+      reminder && { type: 'form', entryKind: 'medication', medicationId: reminder.medicationId }
+    );
   }
   // The reminder lost its medication after the delivery, so the user has to select one.
   if (reminder?.kind !== 'medication' || reminder.medicationId === undefined) {
@@ -48,5 +52,9 @@ export function resolveResponseTarget(
   }
   const { time } = occurrence;
   const date = findScheduledDate(time, deliveredAtMs, timeZone);
-  return { type: 'dose', action, dose: { reminder, medicationId: reminder.medicationId, date, time } };
+  return {
+    type: 'dose',
+    action,
+    dose: { reminder, medicationId: reminder.medicationId, date, time },
+  };
 }

@@ -1,5 +1,8 @@
 import { getDefaultDoseStatus, listDosesDueAt } from './scheduled-dose';
-import { createMedicationReminder, createTrackingReminder } from '../../../tests/support/reminder-fixtures';
+import {
+  createMedicationReminder,
+  createTrackingReminder,
+} from '../../../tests/support/reminder-fixtures';
 import { createRandomId } from '../ids';
 
 function listDueTimes(reminders, time) {
@@ -26,9 +29,15 @@ test('ends a dose at the next dose of its medication in another reminder', () =>
 });
 
 test('keeps a dose due during a dose of another medication', () => {
-  const otherReminder = createMedicationReminder({ times: ['13:00'], medicationId: createRandomId() });
+  const otherReminder = createMedicationReminder({
+    times: ['13:00'],
+    medicationId: createRandomId(),
+  });
 
-  expect(listDueTimes([otherReminder, createMedicationReminder()], '13:00')).toEqual(['09:00', '13:00']);
+  expect(listDueTimes([otherReminder, createMedicationReminder()], '13:00')).toEqual([
+    '09:00',
+    '13:00',
+  ]);
 });
 
 test('lists doses that are 15 minutes apart as due together', () => {
@@ -40,7 +49,9 @@ test('lists doses that are 15 minutes apart as due together', () => {
 test('lists a dose at 00:15 as due before midnight', () => {
   const reminder = createMedicationReminder({ times: ['00:15'] });
 
-  expect(listDosesDueAt([reminder], '2027-01-09T23:45:00-08:00')).toMatchObject([{ date: '2027-01-10' }]);
+  expect(listDosesDueAt([reminder], '2027-01-09T23:45:00-08:00')).toMatchObject([
+    { date: '2027-01-10' },
+  ]);
 });
 
 test.each([
@@ -58,5 +69,7 @@ test.each([
   ['2027-01-09', '09:00', '2027-01-09T10:01:00-08:00', 'late'],
   ['2027-03-14', '01:45', '2027-03-14T03:05:00-07:00', 'taken'],
 ])('defaults a dose of %s %s logged at %s to %s', (date, time, occurredAt, expectedStatus) => {
-  expect(getDefaultDoseStatus({ date, time }, occurredAt, 'America/Los_Angeles')).toBe(expectedStatus);
+  expect(getDefaultDoseStatus({ date, time }, occurredAt, 'America/Los_Angeles')).toBe(
+    expectedStatus,
+  );
 });

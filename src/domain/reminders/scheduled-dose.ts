@@ -77,7 +77,8 @@ function isLoggedForDose(entry: MedicationEntry, dose: ScheduledDose): boolean {
   if (entry.id !== deriveDoseEntryId(dose)) return false;
   const { occurredAt, createdAt, updatedAt } = entry;
   return (
-    updatedAt === createdAt || hasBecomeDue(dose, getLocalDate(occurredAt), getLocalTime(occurredAt))
+    updatedAt === createdAt ||
+    hasBecomeDue(dose, getLocalDate(occurredAt), getLocalTime(occurredAt))
   );
 }
 

@@ -12,12 +12,12 @@ import { useSheet } from '../../ui/sheet/sheet-context';
 /** Says whether a new medication entry logs `dose` or is an extra one. */
 export const DueDoseNote = observer(function DueDoseNote({ dose }: { dose: DueDose }): ReactNode {
   const { device, doses, entrySheet } = useStores();
-  const { closeSheet } = useSheet();
+  const { requestClose } = useSheet();
   const { entry } = dose;
   const timeText = formatTime(dose.time, device.locale);
 
   function editEntry(): void {
-    closeSheet();
+    requestClose();
     entrySheet.openSheet({ kind: 'medication', entry });
   }
 

@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { createEntryFixture, TODAY } from '../../../tests/support/entry-fixtures';
 import { renderAppWithReminders } from '../../../tests/support/reminder-app';
 import { createMedicationReminder } from '../../../tests/support/reminder-fixtures';
-import { openTab, pressButton, selectRadio, selectTime, toggleCheckbox } from '../../../tests/support/user-actions';
+import {
+  openTab,
+  pressButton,
+  selectRadio,
+  selectTime,
+  toggleCheckbox,
+} from '../../../tests/support/user-actions';
 
 async function selectMidodrine() {
   await pressButton('Medication');
@@ -23,7 +29,9 @@ test('logs an as-needed dose in three taps', async () => {
 
   await pressButton('Save');
 
-  expect(app.stores.journal.getEntries(TODAY)).toMatchObject([{ dose: '2.5 mg', doseStatus: 'taken' }]);
+  expect(app.stores.journal.getEntries(TODAY)).toMatchObject([
+    { dose: '2.5 mg', doseStatus: 'taken' },
+  ]);
 });
 
 test('shows when each medication was last taken', async () => {
@@ -53,7 +61,9 @@ test('lists a dose that is logged at 15:00 for 09:00 under 09:00', async () => {
 
   await openTab('History');
 
-  expect(screen.getByRole('button', { name: 'Midodrine 2.5 mg, Taken, 9:00 AM' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Midodrine 2.5 mg, Taken, 9:00 AM' }),
+  ).toBeOnTheScreen();
 });
 
 test('logs the due dose', async () => {

@@ -43,8 +43,13 @@ export const MedicationForm = observer(function MedicationForm({
   // Keeps the closing sheet from reporting the dose that it has just saved as already logged.
   const [savedContext, setSavedContext] = useState<DoseContext>();
 
-  function getDoseContext(values: Pick<MedicationFormValues, 'medicationId'> & CommonFormValues): DoseContext {
-    return savedContext ?? doses.getDoseContext(entry ? undefined : values.medicationId, values.occurredAt);
+  function getDoseContext(
+    values: Pick<MedicationFormValues, 'medicationId'> & CommonFormValues,
+  ): DoseContext {
+    return (
+      savedContext ??
+      doses.getDoseContext(entry ? undefined : values.medicationId, values.occurredAt)
+    );
   }
 
   const form = useEntryForm({
@@ -79,7 +84,10 @@ export const MedicationForm = observer(function MedicationForm({
         {selectableMedications.map(({ id, name, dose, isArchived }) => (
           <MedicationOption
             key={id}
-            title={formatMedication({ name, dose: id === values.medicationId ? values.dose : dose })}
+            title={formatMedication({
+              name,
+              dose: id === values.medicationId ? values.dose : dose,
+            })}
             subtitle={
               isArchived
                 ? 'Archived'

@@ -31,7 +31,10 @@ export function MedicationOption({
       label={`${title}, ${subtitle}`}
       aria-checked={isSelected}
       onPress={useSelectionHandler(onPress)}
-      style={[styles.option, { backgroundColor: colors[isSelected ? 'medication' : 'surfaceMuted'] }]}
+      style={[
+        styles.option,
+        { backgroundColor: colors[isSelected ? 'medication' : 'surfaceMuted'] },
+      ]}
     >
       <Icon icon={isSelected ? CircleCheck : Circle} color={secondaryColor} />
       <View style={styles.texts}>

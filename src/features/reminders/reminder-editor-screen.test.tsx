@@ -1,16 +1,30 @@
 import { screen } from '@testing-library/react-native';
 
 import { MIDODRINE } from '../../../tests/support/entry-fixtures';
-import { answerPermissionPrompt, renderAppWithReminders } from '../../../tests/support/reminder-app';
-import { createMedicationReminder, createReminderWithRequestCount } from '../../../tests/support/reminder-fixtures';
-import { fillField, pressButton, selectRadio, selectTime, toggleCheckbox } from '../../../tests/support/user-actions';
+import {
+  answerPermissionPrompt,
+  renderAppWithReminders,
+} from '../../../tests/support/reminder-app';
+import {
+  createMedicationReminder,
+  createReminderWithRequestCount,
+} from '../../../tests/support/reminder-fixtures';
+import {
+  fillField,
+  pressButton,
+  selectRadio,
+  selectTime,
+  toggleCheckbox,
+} from '../../../tests/support/user-actions';
 
 function renderEditor(reminders = [], notificationState = {}) {
   return renderAppWithReminders(reminders, { url: '/reminders/edit', notificationState });
 }
 
 async function openStoredReminder(overrides = {}) {
-  const app = await renderAppWithReminders([createMedicationReminder(overrides)], { url: '/reminders' });
+  const app = await renderAppWithReminders([createMedicationReminder(overrides)], {
+    url: '/reminders',
+  });
   await pressButton(/^Tablets/);
   return app;
 }
@@ -59,7 +73,9 @@ test('keeps the reminder if the permission is denied after saving', async () => 
 
   await answerPermissionPrompt(app, false);
 
-  expect(screen.getByRole('button', { name: /^Medication reminder.*permission needed/s })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^Medication reminder.*permission needed/s }),
+  ).toBeOnTheScreen();
 });
 
 test('cancels the notification of a removed time', async () => {
@@ -68,7 +84,9 @@ test('cancels the notification of a removed time', async () => {
 
   await pressButton('Save');
 
-  expect(app.services.notifications.listScheduledRequests()).toMatchObject([{ trigger: { time: '13:00' } }]);
+  expect(app.services.notifications.listScheduledRequests()).toMatchObject([
+    { trigger: { time: '13:00' } },
+  ]);
 });
 
 test('cancels the notifications of a deleted reminder', async () => {

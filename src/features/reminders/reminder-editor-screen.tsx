@@ -7,7 +7,11 @@ import { ReminderTargetCard } from './reminder-target-card';
 import { ScheduleCard } from './schedule-card';
 import { FormScreen } from '../../components/forms/form-screen';
 import { useForm } from '../../components/forms/use-form';
-import { REMINDER_KIND_LABELS, REMINDER_KINDS, type Reminder } from '../../domain/reminders/reminder';
+import {
+  REMINDER_KIND_LABELS,
+  REMINDER_KINDS,
+  type Reminder,
+} from '../../domain/reminders/reminder';
 import {
   createDefaultReminderFormValues,
   createReminderFormValues,
@@ -48,7 +52,8 @@ export const ReminderEditorScreen = observer(function ReminderEditorScreen(): Re
       confirmLabel: 'Delete',
       cancelLabel: 'Cancel',
     });
-    const isDeleted = isConfirmed && feedback.attemptWrite(() => reminders.deleteReminder(reminder.id));
+    const isDeleted =
+      isConfirmed && feedback.attemptWrite(() => reminders.deleteReminder(reminder.id));
     if (isDeleted) feedback.showToast({ type: 'deletion', text: 'Reminder deleted' });
     return isDeleted;
   }

@@ -30,7 +30,9 @@ export const ReminderRow = observer(function ReminderRow({
   const router = useRouter();
   const { device, feedback, medications, reminders, reminderScheduler } = useStores();
   const [isRejected, setIsRejected] = useState(false);
-  const error = isRejected ? reminders.validateReminder({ ...reminder, isEnabled: true }) : undefined;
+  const error = isRejected
+    ? reminders.validateReminder({ ...reminder, isEnabled: true })
+    : undefined;
   const faultLabel = FAULT_LABELS[reminderScheduler.getStatus(reminder)];
   const medication = medications.findItem(getReminderMedicationId(reminder));
 
@@ -51,7 +53,8 @@ export const ReminderRow = observer(function ReminderRow({
     ...KIND_APPEARANCES[reminder.kind === 'tracking' ? reminder.entryKind : 'medication'],
     title: reminder.label,
     subtitle: subtitleLines.filter(Boolean).join('\n'),
-    onPress: (): void => router.navigate({ pathname: '/reminders/edit', params: { id: reminder.id } }),
+    onPress: (): void =>
+      router.navigate({ pathname: '/reminders/edit', params: { id: reminder.id } }),
   };
   if (faultLabel) return <ListRow {...rowProps} />;
   return (

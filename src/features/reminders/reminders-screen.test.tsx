@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { answerPermissionPrompt, renderAppWithReminders } from '../../../tests/support/reminder-app';
-import { createMedicationReminder, createReminderWithRequestCount } from '../../../tests/support/reminder-fixtures';
+import {
+  answerPermissionPrompt,
+  renderAppWithReminders,
+} from '../../../tests/support/reminder-app';
+import {
+  createMedicationReminder,
+  createReminderWithRequestCount,
+} from '../../../tests/support/reminder-fixtures';
 import { pressButton, setSwitch } from '../../../tests/support/user-actions';
 
 function renderList(notificationState = {}, reminders = [createMedicationReminder()]) {
@@ -23,7 +29,10 @@ test('cancels a reminder that is switched off', async () => {
 });
 
 test('refuses to switch on a reminder beyond the limit', async () => {
-  await renderList({}, [createReminderWithRequestCount(60), createMedicationReminder({ isEnabled: false })]);
+  await renderList({}, [
+    createReminderWithRequestCount(60),
+    createMedicationReminder({ isEnabled: false }),
+  ]);
 
   await setSwitch('Tablets', true);
 

@@ -6,7 +6,11 @@ import { Fragment, type ReactNode } from 'react';
 
 import { ReminderRow } from './reminder-row';
 import { SchedulingBanner } from './scheduling-banner';
-import { REMINDER_KIND_LABELS, REMINDER_KINDS, type Reminder } from '../../domain/reminders/reminder';
+import {
+  REMINDER_KIND_LABELS,
+  REMINDER_KINDS,
+  type Reminder,
+} from '../../domain/reminders/reminder';
 import { useStores } from '../../stores/store-context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -37,7 +41,11 @@ export const RemindersScreen = observer(function RemindersScreen(): ReactNode {
     <StackScreen
       title="Reminders"
       footer={
-        <Button title="New reminder" icon={Plus} onPress={() => router.navigate('/reminders/edit')} />
+        <Button
+          title="New reminder"
+          icon={Plus}
+          onPress={() => router.navigate('/reminders/edit')}
+        />
       }
     >
       {reminders.length === 0 ? (

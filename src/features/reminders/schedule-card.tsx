@@ -39,7 +39,9 @@ export const ScheduleCard = observer(function ScheduleCard({
     if (!values.isEnabled) return 'Off until you switch it on';
     const nextText = formatNextOccurrence(buildReminder(values), lastTickMs, timeZone, locale);
     if (nextText === undefined) return 'No day chosen yet';
-    const conditionText = reminderScheduler.isPermissionNeeded ? ', once you allow notifications' : '';
+    const conditionText = reminderScheduler.isPermissionNeeded
+      ? ', once you allow notifications'
+      : '';
     return `Next: ${nextText}${conditionText}`;
   }
 

@@ -20,7 +20,10 @@ export const SchedulingBanner = observer(function SchedulingBanner(): ReactNode 
         message="Your reminders are saved and will start when you allow notifications."
         action={
           reminderScheduler.permission === 'blocked'
-            ? { title: 'Open phone settings', onPress: () => reminderScheduler.openSystemSettings() }
+            ? {
+                title: 'Open phone settings',
+                onPress: () => reminderScheduler.openSystemSettings(),
+              }
             : { title: 'Allow notifications', onPress: requestPermissions }
         }
       />
@@ -33,7 +36,10 @@ export const SchedulingBanner = observer(function SchedulingBanner(): ReactNode 
         tone="danger"
         title="Some reminders aren’t scheduled"
         message="They’re saved, but your phone didn’t accept them. If trying again doesn’t help, restart your phone."
-        action={{ title: 'Try again', onPress: () => void reminderScheduler.reconcileNotifications() }}
+        action={{
+          title: 'Try again',
+          onPress: () => void reminderScheduler.reconcileNotifications(),
+        }}
       />
     );
   }

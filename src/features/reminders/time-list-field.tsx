@@ -33,12 +33,20 @@ export function TimeListField({ times, onChange }: TimeListFieldProps): ReactNod
       <FieldLabel title={hasMultipleTimes ? 'Times' : 'Time'} />
       {times.map((time, index) => (
         // Keyed by index, because a changed key would close the open iOS picker.
-        <View key={index} style={styles.row}>
-          <TimeField
-            label={`Time ${index + 1}`}
-            value={time}
-            onChange={(selectedTime) => onChange(times.map((otherTime, otherIndex) => (otherIndex === index ? selectedTime : otherTime)))}
-          />
+        <View key={index} style={[styles.row, !hasMultipleTimes && styles.wrappingRow]}>
+          <View style={styles.picker}>
+            <TimeField
+              label={`Time ${index + 1}`}
+              value={time}
+              onChange={(selectedTime) =>
+                onChange(
+                  times.map((otherTime, otherIndex) =>
+                    otherIndex === index ? selectedTime : otherTime,
+                  ),
+                )
+              }
+            />
+          </View>
           {hasMultipleTimes ? (
             <IconButton
               label={`Remove time ${index + 1}`}
@@ -58,9 +66,10 @@ export function TimeListField({ times, onChange }: TimeListFieldProps): ReactNod
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  wrappingRow: { flexWrap: 'wrap' },
+  picker: { flexShrink: 1 },
 });

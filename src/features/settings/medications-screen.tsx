@@ -34,7 +34,9 @@ export const MedicationsScreen = observer(function MedicationsScreen(): ReactNod
       getSubtitle={(medication) => medication.dose}
       renderEditor={(medication, onClosed) => (
         <MedicationEditorSheet medication={medication} onClosed={onClosed}>
-          {medication?.isArchived === false && <MedicationReminderButton medicationId={medication.id} />}
+          {medication?.isArchived === false && (
+            <MedicationReminderButton medicationId={medication.id} />
+          )}
           {medication && (
             <ArchiveButton
               item={medication}

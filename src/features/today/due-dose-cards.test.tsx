@@ -53,7 +53,9 @@ test('shows a dose that becomes due while Today is open', async () => {
 });
 
 test('shows a due dose without the notification permission', async () => {
-  await renderAppWithReminders([createMedicationReminder()], { notificationState: { permission: 'blocked' } });
+  await renderAppWithReminders([createMedicationReminder()], {
+    notificationState: { permission: 'blocked' },
+  });
 
   expect(screen.getByText('Due 9:00 AM')).toBeOnTheScreen();
 });

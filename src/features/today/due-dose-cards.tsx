@@ -40,7 +40,8 @@ const DueDoseRow = observer(function DueDoseRow({ dose }: { dose: DueDose }): Re
 
   const dueText = `Due ${formatTime(dose.time, device.locale)}`;
   const takenAt = doses.findLastTakenEntry(medicationId, 1)?.occurredAt;
-  const takenText = takenAt && `Last taken ${formatTimestamp(takenAt, device.today, device.locale)}`;
+  const takenText =
+    takenAt && `Last taken ${formatTimestamp(takenAt, device.today, device.locale)}`;
   return (
     <ControlRow
       {...KIND_APPEARANCES.medication}

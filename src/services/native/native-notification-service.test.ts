@@ -2,11 +2,16 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { NativeNotificationService } from './native-notification-service';
-import { createMedicationReminder, createTrackingReminder } from '../../../tests/support/reminder-fixtures';
+import {
+  createMedicationReminder,
+  createTrackingReminder,
+} from '../../../tests/support/reminder-fixtures';
 import { computeRequiredRequests } from '../../domain/reminders/reminder-requests';
 
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  PermissionStatus: { GRANTED: 'granted' },
+  SchedulableTriggerInputTypes: { DAILY: 'daily', WEEKLY: 'weekly', DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
@@ -15,6 +20,7 @@ jest.mock('expo-notifications', () => ({
   getAllScheduledNotificationsAsync: jest.fn(),
   getExactAlarmPermissionsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -28,7 +34,9 @@ const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEFAULT';
 let service;
 
 beforeEach(() => {
-  Object.values(library).filter(jest.isMockFunction).forEach((mockFunction) => mockFunction.mockReset());
+  Object.values(library)
+    .filter(jest.isMockFunction)
+    .forEach((mockFunction) => mockFunction.mockReset());
   service = new NativeNotificationService();
 });
 
@@ -47,7 +55,12 @@ describe('scheduleNotification', () => {
 
     expect(library.scheduleNotificationAsync.mock.lastCall[0]).toStrictEqual({
       identifier: 'reminder/id-1/09:05/daily',
-      content: { title: 'Tablets', body: 'Tap to log it.', sound: true, categoryIdentifier: 'dose' },
+      content: {
+        title: 'Tablets',
+        body: 'Tap to log it.',
+        sound: true,
+        categoryIdentifier: 'dose',
+      },
       trigger: { type: 'daily', channelId: 'reminders', hour: 9, minute: 5 },
     });
   });
@@ -57,24 +70,42 @@ describe('scheduleNotification', () => {
     ['Monday', 1, 2],
     ['Saturday', 6, 7],
   ])('converts %s from weekday %i to %i', async (_name, weekday, expectedWeekday) => {
-    await scheduleReminder(createTrackingReminder({ id: 'id-1', times: ['20:30'], weekdays: [weekday] }));
+    await scheduleReminder(
+      createTrackingReminder({ id: 'id-1', times: ['20:30'], weekdays: [weekday] }),
+    );
 
     expect(library.scheduleNotificationAsync.mock.lastCall[0]).toStrictEqual({
       identifier: `reminder/id-1/20:30/${weekday}`,
       content: { title: 'Journal', body: 'Tap to log it.', sound: true },
-      trigger: { type: 'weekly', channelId: 'reminders', weekday: expectedWeekday, hour: 20, minute: 30 },
+      trigger: {
+        type: 'weekly',
+        channelId: 'reminders',
+        weekday: expectedWeekday,
+        hour: 20,
+        minute: 30,
+      },
     });
   });
 
   test('passes a date trigger in epoch milliseconds', async () => {
     const trigger = { type: 'date', epochMs: 1_799_517_000_000 };
 
-    await service.scheduleNotification({ identifier: 'standing-test-1', title: 'Title', body: 'Body', trigger });
+    await service.scheduleNotification({
+      identifier: 'standing-test-1',
+      title: 'Title',
+      body: 'Body',
+      trigger,
+    });
 
     expect(library.scheduleNotificationAsync.mock.lastCall[0]).toStrictEqual({
       identifier: 'standing-test-1',
       content: { title: 'Title', body: 'Body', sound: true },
-      trigger: { type: 'date', channelId: 'reminders', date: 1_799_517_000_000 },
+      trigger: {
+        type: 'date',
+        channelId: 'reminders',
+        date: 1_799_517_000_000,
+        delivery: 'alarmClock',
+      },
     });
   });
 
@@ -95,11 +126,19 @@ describe('permissions', () => {
     ['denied', false, true, 'requestable'],
     ['denied', false, false, 'blocked'],
     ['denied', true, true, 'blocked'],
-  ])('maps status %s, granted %s, canAskAgain %s to %s', async (status, granted, canAskAgain, expectedPermission) => {
-    library.getPermissionsAsync.mockResolvedValue({ status, granted, canAskAgain, expires: 'never' });
+  ])(
+    'maps status %s, granted %s, canAskAgain %s to %s',
+    async (status, granted, canAskAgain, expectedPermission) => {
+      library.getPermissionsAsync.mockResolvedValue({
+        status,
+        granted,
+        canAskAgain,
+        expires: 'never',
+      });
 
-    expect(await service.getPermission()).toBe(expectedPermission);
-  });
+      expect(await service.getPermission()).toBe(expectedPermission);
+    },
+  );
 
   test('creates the channel before the prompt, on Android only', async () => {
     let channelCallsAtPrompt;
@@ -111,7 +150,20 @@ describe('permissions', () => {
     await service.requestPermission();
 
     const channel = { name: 'Reminders', importance: Notifications.AndroidImportance.HIGH };
-    expect(channelCallsAtPrompt).toEqual(Platform.select({ android: [['reminders', channel]], ios: [] }));
+    expect(channelCallsAtPrompt).toEqual(
+      Platform.select({ android: [['reminders', channel]], ios: [] }),
+    );
+  });
+
+  test('reports a blocked channel as a blocked permission, on Android only', async () => {
+    library.getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
+    library.getNotificationChannelAsync.mockResolvedValue({
+      importance: Notifications.AndroidImportance.NONE,
+    });
+
+    expect(await service.getPermission()).toBe(
+      Platform.select({ android: 'blocked', ios: 'granted' }),
+    );
   });
 
   test('reports a missing exact-alarm permission', async () => {
@@ -130,7 +182,9 @@ describe('addResponseListener', () => {
     const listener = jest.fn();
     service.addResponseListener(listener);
 
-    library.addNotificationResponseReceivedListener.mock.lastCall[0](createLibraryResponse(actionIdentifier));
+    library.addNotificationResponseReceivedListener.mock.lastCall[0](
+      createLibraryResponse(actionIdentifier),
+    );
 
     expect(listener.mock.calls).toEqual([
       [{ identifier: 'reminder/id-1/09:00/daily', action, deliveredAtMs: 1_799_514_000_000 }],

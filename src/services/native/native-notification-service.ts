@@ -20,12 +20,21 @@ const DOSE_ACTIONS: Notifications.NotificationAction[] = [
   { identifier: 'skip', buttonTitle: 'Skip', options: { opensAppToForeground: true } },
 ];
 
-function toPermission({
+/** Android lets the user block one channel while the app's permission stays granted. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function resolvePermission({
   status,
   granted,
   canAskAgain,
-}: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+}: Notifications.NotificationPermissionsStatus): Promise<NotificationPermission> {
+  if (status === Notifications.PermissionStatus.GRANTED) {
+    return (await isChannelBlocked()) ? 'blocked' : 'granted';
+  }
   // On Android 13+, `granted` stays true if notifications are disabled by other means than the
   // runtime permission. A request then shows no prompt.
   return canAskAgain && !granted ? 'requestable' : 'blocked';
@@ -51,7 +60,9 @@ function toTriggerInput(
         ...splitTime(trigger.time),
       };
     case 'date':
-      return { type: DATE, channelId: CHANNEL_ID, date: trigger.epochMs };
+      // Some Android vendors defer other alarms by minutes. Repeating triggers accept that, because
+      // a pending alarmClock shows an icon in the status bar.
+      return { type: DATE, channelId: CHANNEL_ID, date: trigger.epochMs, delivery: 'alarmClock' };
   }
 }
 
@@ -71,13 +82,13 @@ export class NativeNotificationService implements NotificationService {
   private isConfigured = false;
 
   async getPermission(): Promise<NotificationPermission> {
-    return toPermission(await Notifications.getPermissionsAsync());
+    return resolvePermission(await Notifications.getPermissionsAsync());
   }
 
   async requestPermission(): Promise<NotificationPermission> {
     // Android 13+ shows the prompt only after a channel exists.
     await this.registerChannelAndCategory();
-    return toPermission(
+    return resolvePermission(
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
     );
   }
