@@ -67,6 +67,18 @@ describe('readings', () => {
     ]);
   });
 
+  test.each([
+    ['an unchanged correction', 0, '70'],
+    ['a form whose text was deleted', 1, ''],
+  ])('closes %s for a new prompt', (_description, minute, heartRateText) => {
+    const { standingTest } = createRunningHarness(MS_PER_MINUTE);
+    standingTest.saveDraft(minute, createDraftValues(heartRateText));
+
+    jest.advanceTimersByTime(2 * MS_PER_MINUTE);
+
+    expect(standingTest.session.drafts).toEqual([]);
+  });
+
   test('does not ask again for a skipped reading', () => {
     const { standingTest } = createRunningHarness(MS_PER_MINUTE);
 

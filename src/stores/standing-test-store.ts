@@ -9,6 +9,7 @@ import {
   commitValidDrafts,
   pushDraft,
   removeDraft,
+  removeUnchangedDrafts,
 } from '../domain/standing-test/reading-drafts';
 import {
   LAST_READING_MINUTE,
@@ -181,7 +182,18 @@ export class StandingTestStore {
 
   private handleTick(): void {
     const { session } = this;
-    if (!session || !hasTimedOut(session, this.getNowMs())) return this.setSession(session);
+    if (!session) return;
+    const nowMs = this.getNowMs();
+    if (hasTimedOut(session, nowMs)) return this.handleTimeout(session);
+
+    const dueMinute = findDueMinute(session, computeElapsedSeconds(session, nowMs));
+    const isNewPrompt = session.phase === 'standing' && dueMinute !== this.dueMinute;
+    this.setSession(
+      isNewPrompt ? removeUnchangedDrafts(session, this.root.device.locale) : session,
+    );
+  }
+
+  private handleTimeout(session: TestSession): void {
     if (session.phase === 'lying') return this.clearSession();
 
     const { feedback } = this.root;

@@ -1,4 +1,4 @@
-import { parseMeasurementForm } from './measurement-form';
+import { createMeasurementFormValues, parseMeasurementForm } from './measurement-form';
 import type { MeasurementMinute } from './standing-test-entry';
 import { findMeasurement, upsertMeasurement, type Measurement } from './test-measurements';
 import type { ReadingDraft, StandingSession } from './test-session';
@@ -14,6 +14,16 @@ export function findDraft(
 
 export function removeDraft(session: StandingSession, minute: MeasurementMinute): StandingSession {
   return { ...session, drafts: session.drafts.filter((draft) => draft.minute !== minute) };
+}
+
+/** Closes each form that holds no unsaved input, so that it cannot hide a new prompt. */
+export function removeUnchangedDrafts(session: StandingSession, locale: Locale): StandingSession {
+  const drafts = session.drafts.filter(({ minute, values }) => {
+    const savedMeasurement = findMeasurement(session.measurements, minute);
+    const savedValues = createMeasurementFormValues(savedMeasurement, locale);
+    return JSON.stringify(values) !== JSON.stringify(savedValues);
+  });
+  return { ...session, drafts };
 }
 
 /** Moves `draft` to the top of the stack. An unchanged heart rate keeps its `elapsedSeconds`. */

@@ -28,7 +28,7 @@ interface ChartPoint {
 }
 
 /** SVG coordinates, for the result screen and the PDF report. */
-export interface StandingTestChart {
+interface StandingTestChart {
   /** The baseline, then the standing readings. */
   points: ChartPoint[];
   /** Joins consecutive measurements. */

@@ -15,7 +15,7 @@ export const SYSTOLIC_DROP_THRESHOLD_MMHG = 20;
 export const DIASTOLIC_DROP_THRESHOLD_MMHG = 10;
 
 /** One standing value against its lying value. A drop has a negative `change`. */
-export interface ChangeFromBaseline {
+interface ChangeFromBaseline {
   minute: ReadingMinute;
   baselineValue: number;
   value: number;

@@ -47,12 +47,19 @@ function TestRise({ title, test, onPress }: TestRiseProps): ReactNode {
         {title}
       </Text>
       <ValueText variant="section" value={riseText} unit="bpm" />
-      {!isComplete && <Text variant="caption" color="textSecondary">Incomplete</Text>}
+      {!isComplete && (
+        <Text variant="caption" color="textSecondary">
+          Incomplete
+        </Text>
+      )}
     </View>
   );
   if (!onPress) return <View accessible>{content}</View>;
   return (
-    <Touchable label={`${title}, ${riseText} bpm${isComplete ? '' : ', Incomplete'}`} onPress={onPress}>
+    <Touchable
+      label={`${title}, ${riseText} bpm${isComplete ? '' : ', Incomplete'}`}
+      onPress={onPress}
+    >
       {content}
     </Touchable>
   );
@@ -80,7 +87,7 @@ export const EarlierTestsCard = observer(function EarlierTestsCard({
   }
   return (
     <Card>
-      <Columns>
+      <Columns gap={spacing.lg}>
         {earlierTests.map((test) => (
           <TestRise
             key={test.id}

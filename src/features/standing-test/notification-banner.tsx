@@ -19,7 +19,7 @@ export const NotificationBanner = observer(function NotificationBanner(): ReactN
     return (
       <Banner
         icon={BellOff}
-        tone="note"
+        tone="accent"
         title="Notifications are off"
         message="Keep the app open during the test, or allow notifications to be prompted outside it."
         action={
@@ -37,7 +37,7 @@ export const NotificationBanner = observer(function NotificationBanner(): ReactN
   return (
     <Banner
       icon={AlarmClock}
-      tone="note"
+      tone="accent"
       title="Prompts can be late outside the app"
       message="Keep the app open during the test, or allow alarms."
       action={{ title: 'Allow alarms', onPress: () => void requestPermissions() }}

@@ -23,6 +23,8 @@ import {
 import { getLocalTime } from '../../domain/time/zoned-timestamp';
 import { useStores } from '../../stores/store-context';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { CardTitle } from '../../ui/card-title';
 import { Footnote } from '../../ui/footnote';
 import { IconButton } from '../../ui/icon-button';
 import { ListCard } from '../../ui/list-card';
@@ -30,6 +32,7 @@ import { InfoRow } from '../../ui/list-row';
 import { StackScreen } from '../../ui/screen/stack-screen';
 import { useGoBack } from '../../ui/screen/use-go-back';
 import { SectionHeader } from '../../ui/section-header';
+import { Text } from '../../ui/text';
 
 const DetailsCard = observer(function DetailsCard({
   entry,
@@ -46,9 +49,6 @@ const DetailsCard = observer(function DetailsCard({
         title={`${dateText}, ${formatTime(getLocalTime(entry.occurredAt), locale)}`}
         subtitle={formatTestContext(entry)}
       />
-      {entry.note !== '' && (
-        <InfoRow {...KIND_APPEARANCES.note} title="Note" subtitle={entry.note} />
-      )}
     </ListCard>
   );
 });
@@ -92,6 +92,12 @@ export const ResultScreen = observer(function ResultScreen(): ReactNode {
       <SectionHeader title="All readings" caption="bpm and mmHg" />
       <ReadingsTable test={entry} />
       <DetailsCard entry={entry} />
+      {entry.note !== '' && (
+        <Card>
+          <CardTitle icon={KIND_APPEARANCES.note.icon} title="Note" />
+          <Text>{entry.note}</Text>
+        </Card>
+      )}
       <Button
         title="Delete"
         icon={Trash2}

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { useIsStackedLayout } from '../../ui/use-is-stacked-layout';
 
 const RING_SIZE = 264;
 const STROKE_WIDTH = 14;
@@ -26,56 +28,65 @@ interface TimerRingProps {
   markerFractions?: readonly number[];
 }
 
-export function TimerRing({
-  title,
-  timeText,
-  caption,
+function Ring({
   fraction,
   markerFractions = [],
-}: TimerRingProps): ReactNode {
+}: Pick<TimerRingProps, 'fraction' | 'markerFractions'>): ReactNode {
   const { colors } = useTheme();
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width={RING_SIZE} height={RING_SIZE}>
+        <Circle {...RING_PROPS} stroke={colors.divider} />
+        <Circle
+          {...RING_PROPS}
+          stroke={colors.accent}
+          strokeLinecap="round"
+          strokeDasharray={[Math.min(fraction, 1) * CIRCUMFERENCE, CIRCUMFERENCE]}
+          transform={`rotate(-90 ${CENTER} ${CENTER})`}
+        />
+        {markerFractions.map((markerFraction) => (
+          <Circle
+            key={markerFraction}
+            cx={CENTER + RADIUS * Math.sin(2 * Math.PI * markerFraction)}
+            cy={CENTER - RADIUS * Math.cos(2 * Math.PI * markerFraction)}
+            r={MARKER_RADIUS}
+            fill={markerFraction <= fraction ? colors.onAccent : colors.textSecondary}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+/** Under large text, a bar replaces the ring. */
+export function TimerRing({ title, timeText, caption, ...ringProps }: TimerRingProps): ReactNode {
+  const isStacked = useIsStackedLayout();
+  const textProps = isStacked
+    ? {}
+    : { maxFontSizeMultiplier: MAX_TEXT_SCALE, style: styles.ringText };
   return (
     <View
       accessible
       role="timer"
       aria-label={`${title} ${timeText}. ${caption}`}
-      style={styles.container}
+      style={isStacked ? styles.stackedContainer : styles.ringContainer}
     >
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width={RING_SIZE} height={RING_SIZE}>
-          <Circle {...RING_PROPS} stroke={colors.divider} />
-          <Circle
-            {...RING_PROPS}
-            stroke={colors.accent}
-            strokeLinecap="round"
-            strokeDasharray={[Math.min(fraction, 1) * CIRCUMFERENCE, CIRCUMFERENCE]}
-            transform={`rotate(-90 ${CENTER} ${CENTER})`}
-          />
-          {markerFractions.map((markerFraction) => (
-            <Circle
-              key={markerFraction}
-              cx={CENTER + RADIUS * Math.sin(2 * Math.PI * markerFraction)}
-              cy={CENTER - RADIUS * Math.cos(2 * Math.PI * markerFraction)}
-              r={MARKER_RADIUS}
-              fill={markerFraction <= fraction ? colors.onAccent : colors.textSecondary}
-            />
-          ))}
-        </Svg>
-      </View>
-      <Text color="textSecondary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      {!isStacked && <Ring {...ringProps} />}
+      <Text color="textSecondary" isCentered {...textProps}>
         {title}
       </Text>
-      <Text variant="timer" isTabular>
+      <Text variant="timer" isCentered isTabular>
         {timeText}
       </Text>
-      <Text
-        weight="semibold"
-        color="accent"
-        isCentered
-        isTabular
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        style={styles.caption}
-      >
+      {isStacked && (
+        <ProgressBar
+          fraction={ringProps.fraction}
+          color="accent"
+          trackColor="divider"
+          height={STROKE_WIDTH}
+        />
+      )}
+      <Text weight="semibold" color="accent" isCentered isTabular {...textProps}>
         {caption}
       </Text>
     </View>
@@ -83,7 +94,8 @@ export function TimerRing({
 }
 
 const styles = StyleSheet.create({
-  container: {
+  stackedContainer: { gap: spacing.sm },
+  ringContainer: {
     width: RING_SIZE,
     height: RING_SIZE,
     alignSelf: 'center',
@@ -91,5 +103,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginTop: spacing.xl,
   },
-  caption: { maxWidth: 180 },
+  ringText: { maxWidth: 180 },
 });
