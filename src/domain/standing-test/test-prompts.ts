@@ -1,4 +1,9 @@
-import { BASELINE_MINUTE, READING_MINUTES, type MeasurementMinute } from './standing-test-entry';
+import {
+  BASELINE_MINUTE,
+  MEASUREMENT_MINUTES,
+  READING_MINUTES,
+  type MeasurementMinute,
+} from './standing-test-entry';
 import { formatReadingTitle, SECONDS_PER_MINUTE } from './standing-test-labels';
 import { findMeasurement } from './test-measurements';
 import { REST_DURATION_MINUTES, type StandingSession, type TestSession } from './test-session';
@@ -66,6 +71,10 @@ export function formatPromptText(minute: MeasurementMinute): string {
 
 export function getPromptIdentifier(minute: MeasurementMinute): string {
   return `standing-test-${minute}`;
+}
+
+export function isPromptIdentifier(identifier: string): boolean {
+  return MEASUREMENT_MINUTES.some((minute) => getPromptIdentifier(minute) === identifier);
 }
 
 export function buildPromptRequest(
