@@ -15,7 +15,8 @@ async function connectHealth(app: AppDriver, promptButtonName: string) {
 
 defineScreenState('health-onboarding', {}, (app) => app.pressButton('I understand'));
 
-defineScreenState('health-today', { sampleDayCount: 7 }, (app) =>
+defineScreenState('health-today', { sampleDayCount: 7 });
+defineScreenState('health-today-expanded', { sampleDayCount: 7 }, (app) =>
   app.pressButton(/^Apple Health, \d+ entries/),
 );
 defineScreenState('health-today-one-value', createEmptySettingsOptions(), async (app) => {

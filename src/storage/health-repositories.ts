@@ -12,7 +12,7 @@ import {
   INITIAL_HEALTH_CONNECTION,
   type HealthConnection,
 } from '../domain/health/health-connection';
-import { latestVitalDatesSchema, type LatestVitalDates } from '../domain/health/latest-vitals';
+import { latestVitalsSchema, type LatestVitals } from '../domain/health/latest-vitals';
 
 export function createDeletedSampleRepository(storage: JsonStorage): Repository<readonly string[]> {
   return createListRepository(storage, 'health/deletedSampleIds', z.string());
@@ -38,8 +38,6 @@ export function createExportQueueRepository(storage: JsonStorage): Repository<Ex
   );
 }
 
-export function createLatestVitalDatesRepository(
-  storage: JsonStorage,
-): Repository<LatestVitalDates> {
-  return createValueRepository(storage, 'health/latestVitalDates', latestVitalDatesSchema, {});
+export function createLatestVitalsRepository(storage: JsonStorage): Repository<LatestVitals> {
+  return createValueRepository(storage, 'health/latestVitals', latestVitalsSchema, {});
 }

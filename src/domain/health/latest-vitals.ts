@@ -4,13 +4,17 @@ import { vitalTypeSchema, type VitalType } from './health-sample';
 import { formatCount, formatNumber } from '../locale/format-number';
 import type { Locale } from '../locale/locale';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../time/duration';
-import { localDateSchema } from '../time/local-date';
-import type { VitalsEntry } from '../vitals/vitals-entry';
+import { zonedTimestampSchema } from '../time/zoned-timestamp';
 
-export const latestVitalDatesSchema = z.partialRecord(vitalTypeSchema, localDateSchema);
+const latestVitalSchema = z.object({
+  occurredAt: zonedTimestampSchema,
+  value: z.union([z.number(), z.string()]),
+});
 
-/** The day that holds the newest imported entry of each type. */
-export type LatestVitalDates = z.infer<typeof latestVitalDatesSchema>;
+export const latestVitalsSchema = z.partialRecord(vitalTypeSchema, latestVitalSchema);
+
+export type LatestVital = z.infer<typeof latestVitalSchema>;
+export type LatestVitals = z.infer<typeof latestVitalsSchema>;
 
 export interface LatestValue {
   type: VitalType | 'steps';
@@ -37,17 +41,16 @@ function formatAge(ageMs: number): string {
 
 export function formatLatestVital(
   type: VitalType,
-  entry: VitalsEntry,
+  { occurredAt, value }: LatestVital,
   nowMs: number,
   locale: Locale,
 ): LatestValue {
   const { label, unit, fractionDigits } = VITAL_FORMATS[type];
-  const value = entry[type] ?? '';
   return {
     type,
     label,
     valueText: typeof value === 'number' ? formatNumber(value, locale, fractionDigits) : value,
     unit,
-    ageText: formatAge(nowMs - Date.parse(entry.occurredAt)),
+    ageText: formatAge(nowMs - Date.parse(occurredAt)),
   };
 }

@@ -30,7 +30,8 @@ export const HealthStep = observer(function HealthStep({
       actions={
         <>
           <Button
-            title={`Connect ${name}`}
+            title="Connect"
+            label={`Connect ${name}`}
             isBusy={health.isConnecting}
             onPress={() => void connectAndContinue()}
           />

@@ -6,10 +6,9 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
 import { HealthAccessBanner } from './health-access-banner';
-import { HealthStatusRow } from './health-status-row';
+import { HealthStatusCard } from './health-status-card';
 import { ReadTypeList, WriteTypeList } from './health-type-lists';
 import { useStores } from '../../stores/store-context';
-import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { StackScreen } from '../../ui/screen/stack-screen';
 import { useGoBack } from '../../ui/screen/use-go-back';
@@ -25,27 +24,22 @@ export const HealthScreen = observer(function HealthScreen(): ReactNode {
 
   return (
     <StackScreen title="Health connection">
-      <ListCard>
-        <HealthStatusRow />
-        {health.isConnected && (
-          <ListRow
-            icon={LockKeyhole}
-            tone="note"
-            title="Change permissions"
-            trailingIcon={ExternalLink}
-            onPress={() => void health.openPermissions()}
-          />
-        )}
-        {health.isConnected && (
-          <ListRow
-            icon={Unlink}
-            tone="danger"
-            title="Disconnect"
-            trailingIcon={null}
-            onPress={() => void disconnectAndLeave()}
-          />
-        )}
-      </ListCard>
+      <HealthStatusCard>
+        <ListRow
+          icon={LockKeyhole}
+          tone="note"
+          title="Change permissions"
+          trailingIcon={ExternalLink}
+          onPress={() => void health.openPermissions()}
+        />
+        <ListRow
+          icon={Unlink}
+          tone="danger"
+          title="Disconnect"
+          trailingIcon={null}
+          onPress={() => void disconnectAndLeave()}
+        />
+      </HealthStatusCard>
       <HealthAccessBanner />
       <ReadTypeList />
       <WriteTypeList />

@@ -4,9 +4,8 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
 import { HealthAccessBanner } from './health-access-banner';
-import { HealthStatusRow } from './health-status-row';
+import { HealthStatusCard } from './health-status-card';
 import { useStores } from '../../stores/store-context';
-import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 
 export const HealthSection = observer(function HealthSection(): ReactNode {
@@ -15,18 +14,15 @@ export const HealthSection = observer(function HealthSection(): ReactNode {
   if (!health.availability || health.availability === 'unavailable') return null;
   return (
     <>
-      <ListCard>
-        <HealthStatusRow />
-        {health.isConnected && (
-          <ListRow
-            icon={Link2}
-            tone="note"
-            title="Connection"
-            valueText={health.accessWarning ? 'Check access' : 'Connected'}
-            onPress={() => router.navigate('/health')}
-          />
-        )}
-      </ListCard>
+      <HealthStatusCard>
+        <ListRow
+          icon={Link2}
+          tone="note"
+          title="Connection"
+          valueText={health.accessWarning ? 'Check access' : 'Connected'}
+          onPress={() => router.navigate('/health')}
+        />
+      </HealthStatusCard>
       <HealthAccessBanner />
     </>
   );

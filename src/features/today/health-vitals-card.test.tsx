@@ -32,9 +32,15 @@ async function pullToRefresh() {
 
 describe('latest vitals', () => {
   test('shows a value from an earlier day with its age', async () => {
-    await renderToday([createSampleFixture('vo2', { time: '2027-01-06T09:00:00-08:00' })]);
+    await renderToday([HRV, createSampleFixture('vo2', { time: '2027-01-06T09:00:00-08:00' })]);
 
     expect(screen.getByText('VO₂ max').parent).toHaveTextContent('VO₂ max31.53 days ago');
+  });
+
+  test('shows a single value as a row', async () => {
+    await renderToday([HRV]);
+
+    expect(screen.getByText('HRV: 42 ms')).toBeOnTheScreen();
   });
 
   test('shows an ECG classification', async () => {

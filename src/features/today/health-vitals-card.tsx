@@ -68,7 +68,9 @@ export const HealthVitalsCard = observer(function HealthVitalsCard(): ReactNode 
         </Columns>
       )}
       {hasColumns && rowValues.length > 0 && <Divider />}
-      {rowValues.map((value) => (<ValueRow key={value.type} value={value} />))}
+      {rowValues.map((value) => (
+        <ValueRow key={value.type} value={value} />
+      ))}
     </Card>
   );
 });

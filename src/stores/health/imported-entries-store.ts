@@ -33,7 +33,7 @@ export class ImportedEntriesStore {
       this.dateIndex.addEntries(plan.currentEntries);
       for (const { entry, storedDate } of plan.moves) journal.saveEntry(entry, storedDate);
       journal.applyBatch(plan.savedEntries, plan.deletedEntries);
-      this.latestVitals.updateDates(plan.currentEntries);
+      this.latestVitals.updateVitals(plan.currentEntries);
     });
   }
 
@@ -41,7 +41,7 @@ export class ImportedEntriesStore {
   indexEntries(entries: readonly Entry[]): void {
     const importedEntries = entries.filter(isImportedEntry);
     this.dateIndex.addEntries(importedEntries);
-    this.latestVitals.updateDates(importedEntries);
+    this.latestVitals.updateVitals(importedEntries);
   }
 
   /** Records the user's deletion of an imported entry, and its undo. */
@@ -49,10 +49,10 @@ export class ImportedEntriesStore {
     const { deletedSamples } = this.root;
     if (isImportedEntry(entry)) {
       deletedSamples.removeId(entry.healthSampleId);
-      this.latestVitals.updateDates([entry]);
+      this.latestVitals.updateVitals([entry]);
     } else if (isImportedEntry(previousEntry)) {
       deletedSamples.mergeIds([previousEntry.healthSampleId]);
-      this.latestVitals.updateDates([]);
+      this.latestVitals.updateVitals([]);
     }
   }
 

@@ -38,15 +38,13 @@ test('shows the previous value after the newest entry is deleted', async () => {
   expect(stores.health.latestVitals.listValues()).toMatchObject([{ valueText: '30' }]);
 });
 
-test('reads only the day that holds a value at launch', async () => {
+test('reads no day partition at launch', async () => {
   const { services } = await createConnectedStores([OLDER_VO2, NEWER_VO2]);
   const getString = jest.spyOn(services.keyValueStore, 'getString');
 
   createTestStores(services).stores.health.latestVitals.listValues();
 
-  expect(getString.mock.calls.flat().filter((key) => key.startsWith('entries/'))).toEqual([
-    'entries/2026-12-20',
-  ]);
+  expect(getString).not.toHaveBeenCalledWith(expect.stringMatching(/^entries\//));
 });
 
 test('omits a value that is older than 90 days', async () => {

@@ -1,18 +1,20 @@
 import { max } from 'd3-array';
 import { compareStructural } from 'mobx';
 
-import { getEntryDate, type Entry } from '../../domain/entries/entry';
+import type { Entry } from '../../domain/entries/entry';
 import { IMPORT_DAY_COUNT } from '../../domain/health/health-connection';
 import { vitalTypeSchema, type VitalType } from '../../domain/health/health-sample';
 import {
   formatLatestVital,
   type LatestValue,
-  type LatestVitalDates,
+  type LatestVital,
+  type LatestVitals,
 } from '../../domain/health/latest-vitals';
 import { formatRelativeDate } from '../../domain/locale/format-date';
 import { addDays, type LocalDate } from '../../domain/time/local-date';
+import { getLocalDate } from '../../domain/time/zoned-timestamp';
 import type { VitalsEntry } from '../../domain/vitals/vitals-entry';
-import { createLatestVitalDatesRepository } from '../../storage/health-repositories';
+import { createLatestVitalsRepository } from '../../storage/health-repositories';
 import { PersistedValue } from '../persisted-value';
 import type { RootStore } from '../root-store';
 
@@ -21,51 +23,58 @@ function isImportedVital(entry: Entry, type: VitalType): entry is VitalsEntry {
 }
 
 /**
- * The newest imported value of each type within IMPORT_DAY_COUNT days. The day of each value is
- * stored, so a lookup reads one partition per type.
+ * The newest imported value of each type within IMPORT_DAY_COUNT days. The values are stored apart
+ * from the journal, so showing them reads no day partition.
  */
 export class LatestVitalsStore {
-  private readonly dates: PersistedValue<LatestVitalDates>;
+  private readonly vitals: PersistedValue<LatestVitals>;
 
   constructor(
     private readonly root: Pick<RootStore, 'storageStatus' | 'device' | 'journal' | 'stepTotals'>,
   ) {
-    this.dates = new PersistedValue(createLatestVitalDatesRepository(root.storageStatus.storage));
+    this.vitals = new PersistedValue(createLatestVitalsRepository(root.storageStatus.storage));
   }
 
   listValues(): LatestValue[] {
     const { lastTickMs, locale } = this.root.device;
     const vitalValues = vitalTypeSchema.options.map((type) => {
-      const entry = this.findLatestEntry(type, this.dates.value[type]);
-      return entry && formatLatestVital(type, entry, lastTickMs, locale);
+      const vital = this.vitals.value[type];
+      if (!vital || getLocalDate(vital.occurredAt) < this.startDate) return undefined;
+      return formatLatestVital(type, vital, lastTickMs, locale);
     });
     return [...vitalValues, this.findStepValue()].filter((value) => value !== undefined);
   }
 
   /** Call after imported entries are saved or deleted. Throws if the write fails. */
-  updateDates(savedEntries: readonly Entry[]): void {
-    const dates: LatestVitalDates = {};
+  updateVitals(savedEntries: readonly Entry[]): void {
+    const vitals: LatestVitals = {};
     for (const type of vitalTypeSchema.options) {
-      const savedDates = savedEntries
-        .filter((entry) => isImportedVital(entry, type))
-        .map(getEntryDate);
-      const endDate = max([this.dates.value[type], ...savedDates], (date) => date);
-      const entry = this.findLatestEntry(type, endDate);
-      if (entry) dates[type] = getEntryDate(entry);
+      const candidates = [
+        this.vitals.value[type],
+        ...savedEntries.filter((entry) => isImportedVital(entry, type)),
+      ];
+      const endDate = max(
+        candidates,
+        (candidate) => candidate && getLocalDate(candidate.occurredAt),
+      );
+      const vital = endDate && this.findLatestVital(type, endDate);
+      if (vital) vitals[type] = vital;
     }
-    if (!compareStructural(dates, this.dates.value)) this.dates.setValue(dates);
+    if (!compareStructural(vitals, this.vitals.value)) this.vitals.setValue(vitals);
+  }
+
+  private get startDate(): LocalDate {
+    return addDays(this.root.device.today, -IMPORT_DAY_COUNT);
   }
 
   /** Scans backward from `endDate`, which holds the result unless that entry was just deleted. */
-  private findLatestEntry(
-    type: VitalType,
-    endDate: LocalDate | undefined,
-  ): VitalsEntry | undefined {
-    const { device, journal } = this.root;
-    const startDate = addDays(device.today, -IMPORT_DAY_COUNT);
-    for (let date = endDate; date && date >= startDate; date = addDays(date, -1)) {
-      const latestEntry = journal.getEntries(date).find((entry) => isImportedVital(entry, type));
-      if (latestEntry) return latestEntry;
+  private findLatestVital(type: VitalType, endDate: LocalDate): LatestVital | undefined {
+    for (let date = endDate; date >= this.startDate; date = addDays(date, -1)) {
+      const latestEntry = this.root.journal
+        .getEntries(date)
+        .find((entry) => isImportedVital(entry, type));
+      const value = latestEntry?.[type];
+      if (latestEntry && value !== undefined) return { occurredAt: latestEntry.occurredAt, value };
     }
     return undefined;
   }

@@ -1,12 +1,13 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { observer } from 'mobx-react-lite';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 
 import { KIND_APPEARANCES } from '../../components/entry-appearance';
 import { useHealthStatusText } from '../../components/use-health-status-text';
 import type { HealthStore } from '../../stores/health/health-store';
 import { useStores } from '../../stores/store-context';
 import { Button } from '../../ui/button';
+import { ListCard } from '../../ui/list-card';
 import { InfoRow } from '../../ui/list-row';
 
 function getActionProps(health: HealthStore): ComponentProps<typeof Button> {
@@ -29,15 +30,21 @@ function getActionProps(health: HealthStore): ComponentProps<typeof Button> {
   };
 }
 
-export const HealthStatusRow = observer(function HealthStatusRow(): ReactNode {
+/** `children` are further rows, shown only while connected. */
+export const HealthStatusCard = observer(function HealthStatusCard({
+  children,
+}: PropsWithChildren): ReactNode {
   const { health } = useStores();
   const { statusText, lastSyncText } = useHealthStatusText();
   return (
-    <InfoRow
-      {...KIND_APPEARANCES.vitals}
-      title={health.provider.name}
-      subtitle={lastSyncText ? `${statusText}\n${lastSyncText}` : statusText}
-      accessory={<Button variant="tinted" size="pill" {...getActionProps(health)} />}
-    />
+    <ListCard>
+      <InfoRow
+        {...KIND_APPEARANCES.vitals}
+        title={health.provider.name}
+        subtitle={lastSyncText ? `${statusText}\n${lastSyncText}` : statusText}
+        accessory={<Button variant="tinted" size="pill" {...getActionProps(health)} />}
+      />
+      {health.isConnected && children}
+    </ListCard>
   );
 });
