@@ -102,6 +102,12 @@ test('labels the target line in the user’s unit', async () => {
   expect(screen.getByText('Target 100 oz')).toBeOnTheScreen();
 });
 
+test('draws no chart before the tab is opened', async () => {
+  await renderApp({ entries: HEART_RATE_ENTRIES });
+
+  expect(screen.queryByLabelText(/^Heart rate chart/, { hidden: true })).not.toBeOnTheScreen();
+});
+
 describe('not enough data', () => {
   test('shows the empty state for an empty journal', async () => {
     await renderTrends([]);

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findLatestPoint, formatCursorText } from '../../../domain/trends/chart-cursor';
@@ -28,11 +28,16 @@ export const ChartReadout = observer(function ChartReadout({
 }: ChartReadoutProps): ReactNode {
   const { today, locale } = useStores().device;
   const isStacked = useIsStackedLayout();
+  // The readout does not shrink under a cursor, so that wrapping text cannot shake the plot.
+  const [minHeight, setMinHeight] = useState(0);
   const point = cursorPoint ?? findLatestPoint(chart);
   if (!point) return null;
   const { value, unit, caption } = formatCursorText(chart, point, today, locale);
   return (
-    <View style={!isStacked && styles.row}>
+    <View
+      onLayout={(event) => setMinHeight(cursorPoint ? event.nativeEvent.layout.height : 0)}
+      style={[!isStacked && styles.row, cursorPoint && { minHeight }]}
+    >
       <View accessible style={styles.texts}>
         {hasTitle && (
           <Text variant="secondary" weight="semibold">
