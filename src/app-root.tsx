@@ -1,6 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 
+import { RedactingErrorBoundary } from './features/shell/redacting-error-boundary';
 import type { AppStore } from './stores/app-store';
 import { AppStoreContext } from './stores/store-context';
 
@@ -10,7 +11,9 @@ export function AppRoot({
 }: { appStore: AppStore } & ComponentProps<typeof ExpoRoot>): ReactNode {
   return (
     <AppStoreContext value={appStore}>
-      <ExpoRoot {...routerProps} />
+      <RedactingErrorBoundary>
+        <ExpoRoot {...routerProps} />
+      </RedactingErrorBoundary>
     </AppStoreContext>
   );
 }

@@ -33,10 +33,16 @@ function lockClippedViews(): void {
   document.addEventListener('scroll', resetScrollOffset, { capture: true });
 }
 
+/** Returns null for a plain DOM input, such as the date picker, which has no `measureLayout`. */
+function getFocusedInput(): Element | null {
+  const element = document.activeElement;
+  return element?.matches('input, textarea') && 'measureLayout' in element ? element : null;
+}
+
 /** Supplies the React Native APIs that the app uses and react-native-web lacks. */
 export function installWebPolyfills(): void {
   installBackHandler();
   installAnnouncements();
   lockClippedViews();
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  Object.assign(TextInput.State, { currentlyFocusedInput: getFocusedInput });
 }

@@ -28,6 +28,18 @@ test('rejects a write from the stores that existed before an erase', async () =>
   expect(() => previousStores.journal.saveEntry(createEntryFixture('note'))).toThrow('closed');
 });
 
+test('erases the journal even if the crash reporter fails', async () => {
+  const appStore = startAppStore();
+  appStore.state.stores.journal.saveEntry(createEntryFixture('note'));
+  jest
+    .spyOn(appStore.services.crashReporter, 'setCollectionEnabled')
+    .mockRejectedValue(new Error('Firebase failed'));
+
+  await appStore.eraseAllData();
+
+  expect(appStore.state.stores.journal.getEntries(TODAY)).toEqual([]);
+});
+
 test('refuses data from a newer version without modifying it', () => {
   const services = createFakeServices();
   services.keyValueStore.setString('schemaVersion', '2');

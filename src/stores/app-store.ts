@@ -31,7 +31,10 @@ export class AppStore {
 
   /** Erases the journal last, so that after a failure the user can still repeat the operation. */
   async eraseAllData(): Promise<void> {
-    await this.services.crashReporter.setCollectionEnabled(false);
+    const { crashReporter } = this.services;
+    await crashReporter
+      .setCollectionEnabled(false)
+      .catch((error: unknown) => crashReporter.recordError(error));
     const scheduler =
       this.state.status === 'ready' ? this.state.stores.reminderScheduler : undefined;
     await scheduler?.suspendScheduling();

@@ -24,7 +24,8 @@ export function ToastView({ icon, text, onUndo }: ToastViewProps): ReactNode {
         {text}
       </Text>
       {onUndo && (
-        <Touchable label="Undo" onPress={onUndo} style={styles.undoButton}>
+        // The library's swipe responder would take over a press that moves by more than 2 points.
+        <Touchable label="Undo" cancelable={false} onPress={onUndo} style={styles.undoButton}>
           <Text variant="control" weight="bold" color="inverseAccent">
             Undo
           </Text>

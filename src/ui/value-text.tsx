@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { ColorName } from './colors';
 import { Text } from './text';
-import type { TextVariant } from './typography';
+import { TEXT_VARIANTS, type TextVariant } from './typography';
 
 interface ValueTextProps {
   value: string;
@@ -18,7 +18,13 @@ export function ValueText({ value, unit, variant = 'value', color }: ValueTextPr
       {value}
       {Boolean(unit) && (
         // On Android a nested line height replaces the outer one and would clip the number.
-        <Text variant="caption" color="textSecondary" style={{ lineHeight: undefined }}>
+        // iOS scales the inherited line height by the nested multiplier, so the limits must match.
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
+          style={{ lineHeight: undefined }}
+        >
           {' '}
           {unit}
         </Text>

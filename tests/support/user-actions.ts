@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { settleApp } from './settle-app';
 import {
@@ -18,7 +18,8 @@ async function pressControl(role: string, name: AccessibleName) {
 export const pressButton = (name: AccessibleName) => pressControl('button', name);
 export const selectRadio = (name: AccessibleName) => pressControl('radio', name);
 export const toggleCheckbox = (name: AccessibleName) => pressControl('checkbox', name);
-export const openTab = (name: string) => pressControl('tab', name);
+export const openTab = (name: string) =>
+  pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 
 export async function setSwitch(name: AccessibleName, isOn: boolean) {
   await fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);

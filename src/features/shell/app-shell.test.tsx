@@ -42,5 +42,5 @@ test('recovers from a rendering error on retry', async () => {
 
   await pressButton('Try again');
 
-  expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Today' })).toBeOnTheScreen();
 });

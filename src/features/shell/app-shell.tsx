@@ -15,10 +15,12 @@ import { useAppFonts } from '../../ui/use-app-fonts';
 
 function StoreScope({ stores, children }: PropsWithChildren<{ stores: RootStore }>): ReactNode {
   const playSelectionHaptic = useCallback(() => stores.feedback.playHaptic('selection'), [stores]);
+  // The toast of an earlier action would cover the controls of a sheet that opens after it.
+  const hideToast = useCallback(() => stores.feedback.hideToast(), [stores]);
   return (
     <RootStoreContext value={stores}>
       <SelectionFeedbackContext value={playSelectionHaptic}>
-        <SheetHost>{children}</SheetHost>
+        <SheetHost onSheetOpen={hideToast}>{children}</SheetHost>
         <ToastHost />
       </SelectionFeedbackContext>
     </RootStoreContext>

@@ -5,7 +5,7 @@ import List from 'lucide-react-native/icons/list';
 import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../../ui/icon';
@@ -13,6 +13,11 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { radius, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+
+// iOS has no trait for `tablist` or `tab`. VoiceOver reads the buttons in a `tabbar` as tabs.
+const BAR_ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = [
   { routeName: 'index', href: '/', title: 'Today', icon: Sun },
@@ -28,7 +33,8 @@ export function TabBar({ state }: Pick<BottomTabBarProps, 'state'>): ReactNode {
   const selectedRouteName = state.routes[state.index]?.name;
   return (
     <View
-      role="tablist"
+      {...BAR_ROLE_PROPS}
+      collapsable={false}
       style={[
         styles.bar,
         { paddingBottom, backgroundColor: colors.surface, borderColor: colors.divider },
@@ -40,7 +46,7 @@ export function TabBar({ state }: Pick<BottomTabBarProps, 'state'>): ReactNode {
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             label={title}
             aria-selected={isSelected}
             onPress={() => router.navigate(href)}

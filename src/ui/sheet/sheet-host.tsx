@@ -2,18 +2,19 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   createContext,
   use,
+  useCallback,
   useEffect,
   useId,
   useState,
-  type Dispatch,
   type PropsWithChildren,
   type ReactNode,
-  type SetStateAction,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const SheetIdsContext = createContext<string[]>([]);
-const SetSheetIdsContext = createContext<Dispatch<SetStateAction<string[]>> | undefined>(undefined);
+const RegisterSheetContext = createContext<((sheetId: string) => () => void) | undefined>(
+  undefined,
+);
 
 export function AccessibilityScope({
   isHidden,
@@ -27,27 +28,35 @@ export function AccessibilityScope({
 }
 
 /** Renders sheets above `children`, and hides `children` from screen readers while one is open. */
-export function SheetHost({ children }: PropsWithChildren): ReactNode {
+export function SheetHost({
+  onSheetOpen,
+  children,
+}: PropsWithChildren<{ onSheetOpen: () => void }>): ReactNode {
   const [sheetIds, setSheetIds] = useState<string[]>([]);
+  const registerSheet = useCallback(
+    (sheetId: string) => {
+      onSheetOpen();
+      setSheetIds((ids) => [...ids, sheetId]);
+      return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+    },
+    [onSheetOpen],
+  );
   return (
-    <SetSheetIdsContext value={setSheetIds}>
+    <RegisterSheetContext value={registerSheet}>
       <SheetIdsContext value={sheetIds}>
         <BottomSheetModalProvider>
           <AccessibilityScope isHidden={sheetIds.length > 0}>{children}</AccessibilityScope>
         </BottomSheetModalProvider>
       </SheetIdsContext>
-    </SetSheetIdsContext>
+    </RegisterSheetContext>
   );
 }
 
 /** Registers the calling sheet as open. Returns whether a later sheet covers it. */
 export function useSheetRegistration(): boolean {
   const sheetId = useId();
-  const setSheetIds = use(SetSheetIdsContext);
-  useEffect(() => {
-    setSheetIds?.((sheetIds) => [...sheetIds, sheetId]);
-    return () => setSheetIds?.((sheetIds) => sheetIds.filter((id) => id !== sheetId));
-  }, [sheetId, setSheetIds]);
+  const registerSheet = use(RegisterSheetContext);
+  useEffect(() => registerSheet?.(sheetId), [sheetId, registerSheet]);
   return use(SheetIdsContext).slice(0, -1).includes(sheetId);
 }
 

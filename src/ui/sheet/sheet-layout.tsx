@@ -1,14 +1,13 @@
-import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconAppearance } from '../icon-tile';
-import { ScrollContent } from '../scroll-target';
 import { spacing } from '../tokens';
 import { useIsStackedLayout } from '../use-is-stacked-layout';
 import { useSheet } from './sheet-context';
 import { SheetHeader } from './sheet-header';
+import { SheetScrollView } from './sheet-scroll-view';
 
 export interface SheetLayoutProps extends PropsWithChildren {
   title: string;
@@ -29,7 +28,6 @@ export function SheetLayout({
   const { requestClose, setContentHeight } = useSheet();
   const isStacked = useIsStackedLayout();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
-  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [bodyHeight, setBodyHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -53,18 +51,15 @@ export function SheetLayout({
           accessory={!isStacked && headerAccessory}
         />
       </View>
-      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
-        <ScrollContent
-          onScrollRequest={(options) => scrollRef.current?.scrollTo(options)}
-          onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
-          style={styles.body}
-        >
-          {isStacked && headerAccessory !== undefined && (
-            <View style={styles.stackedAccessory}>{headerAccessory}</View>
-          )}
-          {children}
-        </ScrollContent>
-      </BottomSheetScrollView>
+      <SheetScrollView
+        onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
+        style={styles.body}
+      >
+        {isStacked && headerAccessory !== undefined && (
+          <View style={styles.stackedAccessory}>{headerAccessory}</View>
+        )}
+        {children}
+      </SheetScrollView>
       <View
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         style={[styles.footer, { paddingBottom }]}

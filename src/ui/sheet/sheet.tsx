@@ -94,7 +94,7 @@ export function Sheet({ onClosed, children }: SheetProps): ReactNode {
       snapPoints={snapPoints}
       topInset={topInset}
       enablePanDownToClose={!isGuarded}
-      enableBlurKeyboardOnGesture
+
       keyboardBlurBehavior="restore"
       stackBehavior="push"
       onDismiss={onClosed}
