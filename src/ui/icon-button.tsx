@@ -9,19 +9,26 @@ import { Touchable } from './touchable';
 interface IconButtonProps {
   label: string;
   icon: IconComponent;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
-export function IconButton({ label, icon, onPress }: IconButtonProps): ReactNode {
+export function IconButton({ label, icon, isDisabled, onPress }: IconButtonProps): ReactNode {
   const backgroundColor = useControlFillColor();
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.button, { backgroundColor }]}>
+    <Touchable
+      label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor }, isDisabled && styles.disabled]}
+    >
       <Icon icon={icon} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  disabled: { opacity: 0.35 },
   button: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
