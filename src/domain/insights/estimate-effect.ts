@@ -7,7 +7,7 @@ import { getWeekday, type LocalDate } from '../time/local-date';
 /** Keeps the t statistic of an exact fit from being a ratio of two rounding errors. */
 const MIN_STANDARD_ERROR = 1e-6;
 
-export interface EffectEstimate {
+interface EffectEstimate {
   /** The difference in the outcome between days with and without the factor. */
   effect: number;
   standardError: number;

@@ -104,6 +104,18 @@ describe('no pattern is reported', () => {
     expect(findPairPatterns(factorValues, outcomeValues)).toEqual([]);
   });
 
+  test('for five coincidences of a rare factor and a rare symptom', () => {
+    const symptomDayIndexes = [0, 5, 18, 23, 36, 41, 54, 59, 72, 86];
+    const factorValues = createValues((dayIndex) => Number(dayIndex % 9 === 0));
+    const outcomeValues = createValues((dayIndex) =>
+      symptomDayIndexes.includes(dayIndex) ? 6 : 0,
+    );
+    const factors = createValues((index) => ({ id: `${index}`, values: factorValues }), 40);
+    const outcomes = [{ id: 'headache', values: outcomeValues }];
+
+    expect(findPatterns({ startDate: START_DATE, factors, outcomes })).toEqual([]);
+  });
+
   test.each([
     ['constant', createValues(() => 1)],
     ['all null', createValues(() => null)],

@@ -18,7 +18,7 @@ export function formatMissingDays(missingDayCount: number): string {
 /** States which requirement an analysis without any test has not met. */
 export function formatMissingDaysReason({ pairedDayCount }: PatternAnalysis): string {
   if (pairedDayCount < MIN_PAIRED_DAY_COUNT) {
-    return `Patterns need ${MIN_PAIRED_DAY_COUNT} or more days, with some ups and downs, that record how you felt and something like fluid, sleep or exercise. Gaps are fine.`;
+    return `Patterns need ${MIN_PAIRED_DAY_COUNT} or more varied days that record how you felt and something like fluid, sleep or exercise. Gaps are fine.`;
   }
   return `Your days are too alike to compare so far. How you felt, and something like fluid, sleep or exercise, each need ${MIN_NON_MODAL_DAY_COUNT} days that differ from the usual.`;
 }

@@ -10,7 +10,7 @@ import type { IntakeAmounts } from '../intake/intake-entry';
 import { formatAmountValue, UNITS, type AmountUnit } from '../intake/units';
 import { MAX_SEVERITY } from '../symptoms/severity';
 
-export const WEEK_DAY_COUNT = 7;
+const WEEK_DAY_COUNT = 7;
 
 export interface WeekSummary {
   /** The mean over the logged days. */

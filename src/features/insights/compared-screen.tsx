@@ -72,7 +72,7 @@ function CoverageList({ analysis }: { analysis: PatternAnalysis }): ReactNode {
       />
       <CoverageSection
         title="Not compared yet"
-        footnote={`Each needs ${MIN_PAIRED_DAY_COUNT} logged days, with ${MIN_NON_MODAL_DAY_COUNT} that differ from the usual.`}
+        footnote={`Each needs ${MIN_PAIRED_DAY_COUNT} logged days, with ${MIN_NON_MODAL_DAY_COUNT} that differ from the usual, such as days with a crash or a trigger.`}
         rows={untestedRows}
       />
     </>

@@ -13,13 +13,7 @@ export function PatternHeading({ pattern }: { pattern: FormattedPattern }): Reac
   return (
     <View style={[styles.heading, !isStacked && styles.row]}>
       <IconTile {...SERIES_APPEARANCES[pattern.factorKind]} />
-      <Text
-        role="heading"
-        variant="navigationTitle"
-        weight="bold"
-        maxFontSizeMultiplier={2}
-        style={styles.sentence}
-      >
+      <Text role="heading" weight="bold" style={styles.sentence}>
         {pattern.sentence}
       </Text>
     </View>

@@ -7,6 +7,7 @@ import { formatNameList } from '../../domain/insights/format-coverage';
 import {
   DAY_PERIOD_START_TIMES,
   DAY_PERIODS,
+  type DayPeriod,
   type SymptomCounts,
 } from '../../domain/insights/symptom-counts';
 import { formatTime } from '../../domain/locale/format-date';
@@ -18,9 +19,38 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { useIsStackedLayout } from '../../ui/use-is-stacked-layout';
 
 function getMaxPeriodCount({ entryCountsByPeriod }: SymptomCounts): number {
   return Math.max(...Object.values(entryCountsByPeriod));
+}
+
+interface PeriodBarProps {
+  period: DayPeriod;
+  entryCount: number;
+  maxCount: number;
+}
+
+function PeriodBar({ period, entryCount, maxCount }: PeriodBarProps): ReactNode {
+  const isStacked = useIsStackedLayout();
+  const isMostFrequent = entryCount === maxCount;
+  return (
+    <View style={styles.period}>
+      <Text weight="semibold" color={isMostFrequent ? 'symptom' : 'textSecondary'}>
+        {isStacked ? `${period} · ${entryCount}` : entryCount}
+      </Text>
+      <ProgressBar
+        fraction={entryCount / maxCount}
+        color={isMostFrequent ? 'symptom' : 'outline'}
+        trackColor="surfaceMuted"
+      />
+      {!isStacked && (
+        <Text variant="compact" weight="regular" color="textSecondary">
+          {period}
+        </Text>
+      )}
+    </View>
+  );
 }
 
 function TimeOfDayRow({ counts }: { counts: SymptomCounts }): ReactNode {
@@ -31,25 +61,14 @@ function TimeOfDayRow({ counts }: { counts: SymptomCounts }): ReactNode {
     <View accessible role="group" aria-label={[name, ...periodTexts].join(', ')} style={styles.row}>
       <Text weight="semibold">{name}</Text>
       <Columns>
-        {DAY_PERIODS.map((period) => {
-          const entryCount = entryCountsByPeriod[period];
-          const isMostFrequent = entryCount === maxCount;
-          return (
-            <View key={period} style={styles.period}>
-              <Text weight="semibold" color={isMostFrequent ? 'symptom' : 'textSecondary'}>
-                {entryCount}
-              </Text>
-              <ProgressBar
-                fraction={entryCount / maxCount}
-                color={isMostFrequent ? 'symptom' : 'outline'}
-                trackColor="surfaceMuted"
-              />
-              <Text variant="compact" weight="regular" color="textSecondary">
-                {period}
-              </Text>
-            </View>
-          );
-        })}
+        {DAY_PERIODS.map((period) => (
+          <PeriodBar
+            key={period}
+            period={period}
+            entryCount={entryCountsByPeriod[period]}
+            maxCount={maxCount}
+          />
+        ))}
       </Columns>
     </View>
   );
