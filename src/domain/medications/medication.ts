@@ -18,7 +18,7 @@ export const medicationSchema = z.object({
 });
 
 export type Medication = z.infer<typeof medicationSchema>;
-export type MedicationDetails = Pick<Medication, 'name' | 'dose'>;
+type MedicationDetails = Pick<Medication, 'name' | 'dose'>;
 
 export function formatMedication({ name, dose }: MedicationDetails): string {
   return `${name} ${dose}`.trim();

@@ -2,7 +2,7 @@ import type { Reminder } from './reminder';
 import { computeRequiredRequests } from './reminder-requests';
 
 /** iOS retains 64 requests, and a running standing test needs four of them. */
-export const MAX_REMINDER_REQUEST_COUNT = 60;
+const MAX_REMINDER_REQUEST_COUNT = 60;
 
 /** `otherReminders` excludes the stored version of `reminder`. */
 export function validateRequestLimit(
