@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { NotificationCard } from './notification-card';
+import { isPromptIdentifier } from '../../src/domain/standing-test/test-prompts';
 import { MS_PER_SECOND } from '../../src/domain/time/duration';
 import type { FakeNotificationService } from '../fakes/fake-notification-service';
 
@@ -16,7 +17,9 @@ export const NotificationBanner = observer(function NotificationBanner({
   const { deliveredNotifications } = notifications.state.value;
   const [presentedNotifications, setPresentedNotifications] = useState(deliveredNotifications);
   const notification = deliveredNotifications.findLast(
-    (candidate) => !presentedNotifications.includes(candidate),
+    // The preview is always in the foreground, where the adapter suppresses standing-test prompts.
+    (candidate) =>
+      !presentedNotifications.includes(candidate) && !isPromptIdentifier(candidate.identifier),
   );
 
   useEffect(() => {

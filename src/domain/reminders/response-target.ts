@@ -3,8 +3,7 @@ import { parseRequestIdentifier } from './reminder-requests';
 import type { ScheduledDose } from './scheduled-dose';
 import type { EntryKind } from '../entries/entry';
 import type { NotificationResponse } from '../notifications/notification';
-import { MEASUREMENT_MINUTES } from '../standing-test/standing-test-entry';
-import { getPromptIdentifier } from '../standing-test/test-prompts';
+import { isPromptIdentifier } from '../standing-test/test-prompts';
 import { MS_PER_DAY } from '../time/duration';
 import { addDays, type LocalDate } from '../time/local-date';
 import {
@@ -13,8 +12,6 @@ import {
   toZonedTimestamp,
   type LocalTime,
 } from '../time/zoned-timestamp';
-
-const STANDING_TEST_IDENTIFIERS = MEASUREMENT_MINUTES.map(getPromptIdentifier);
 
 type ResponseTarget =
   | { type: 'form'; entryKind: EntryKind; medicationId?: string }
@@ -33,7 +30,7 @@ export function resolveResponseTarget(
   reminders: readonly Reminder[],
   timeZone: string,
 ): ResponseTarget | undefined {
-  if (STANDING_TEST_IDENTIFIERS.includes(identifier)) {
+  if (isPromptIdentifier(identifier)) {
     return { type: 'form', entryKind: 'standingTest' };
   }
   const occurrence = parseRequestIdentifier(identifier);

@@ -3,11 +3,13 @@ import { useEffect, useEffectEvent } from 'react';
 import { useEntryNavigation } from '../../components/use-entry-navigation';
 import type { NotificationResponse } from '../../domain/notifications/notification';
 import { resolveResponseTarget } from '../../domain/reminders/response-target';
+import { isPromptIdentifier } from '../../domain/standing-test/test-prompts';
 import { useStores } from '../../stores/store-context';
 
 /** Handles each notification tap, including the one that launched the app. Call it in one layout. */
 export function useNotificationResponses(): void {
-  const { services, device, doses, entrySheet, reminders, reminderScheduler } = useStores();
+  const { services, device, doses, entrySheet, reminders, reminderScheduler, standingTest } =
+    useStores();
   const { openNewEntry } = useEntryNavigation();
 
   const handleResponse = useEffectEvent((response: NotificationResponse) => {
@@ -15,6 +17,12 @@ export function useNotificationResponses(): void {
     device.refreshState();
     // Android keeps a notification after one of its action buttons is pressed.
     reminderScheduler.dismissNotification(response.identifier);
+
+    if (isPromptIdentifier(response.identifier)) {
+      // The prompt of a test that has timed out must not open the preparation of a new one.
+      standingTest.resumeSession();
+      if (!standingTest.session) return;
+    }
 
     const target = resolveResponseTarget(response, reminders.value, device.timeZone);
     if (!target) return;

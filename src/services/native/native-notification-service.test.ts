@@ -26,6 +26,7 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   setNotificationCategoryAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
 
 const library = jest.mocked(Notifications);
@@ -215,6 +216,19 @@ test('cancels a request by identifier', async () => {
   await service.cancelNotification('standing-test-1');
 
   expect(library.cancelScheduledNotificationAsync).toHaveBeenCalledWith('standing-test-1');
+});
+
+test.each([
+  ['presents a reminder', 'reminder/id-1/09:00/daily', true],
+  ['suppresses a standing-test prompt', 'standing-test-3', false],
+])('%s in the foreground', async (_description, identifier, isPresented) => {
+  const [{ handleNotification }] = library.setNotificationHandler.mock.lastCall;
+
+  expect(await handleNotification({ request: { identifier } })).toMatchObject({
+    shouldShowBanner: isPresented,
+    shouldShowList: isPresented,
+    shouldPlaySound: isPresented,
+  });
 });
 
 test('clears scheduled and delivered notifications', async () => {

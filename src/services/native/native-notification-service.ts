@@ -6,6 +6,7 @@ import type {
   NotificationResponse,
   NotificationTrigger,
 } from '../../domain/notifications/notification';
+import { isPromptIdentifier } from '../../domain/standing-test/test-prompts';
 import type { LocalTime } from '../../domain/time/zoned-timestamp';
 import type { Unsubscribe } from '../app-lifecycle';
 import type { NotificationPermission, NotificationService } from '../notification-service';
@@ -77,9 +78,25 @@ function toResponse({
   };
 }
 
-/** Sets no notification handler: the library's default one presents in the foreground too. */
+/** In the foreground, the app presents a standing-test prompt itself and applies its mute setting. */
+function getForegroundBehavior({
+  request,
+}: Notifications.Notification): Promise<Notifications.NotificationBehavior> {
+  const isPresented = !isPromptIdentifier(request.identifier);
+  return Promise.resolve({
+    shouldShowBanner: isPresented,
+    shouldShowList: isPresented,
+    shouldPlaySound: isPresented,
+    shouldSetBadge: false,
+  });
+}
+
 export class NativeNotificationService implements NotificationService {
   private isConfigured = false;
+
+  constructor() {
+    Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
+  }
 
   async getPermission(): Promise<NotificationPermission> {
     return resolvePermission(await Notifications.getPermissionsAsync());
