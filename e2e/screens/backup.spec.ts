@@ -1,3 +1,4 @@
+import BACKUP_FIXTURE from '../../tests/formats/backup-v1.json';
 import type { AppDriver } from '../support/app-driver';
 import { defineScreenState } from '../support/define-screen-state';
 
@@ -38,7 +39,7 @@ async function reopenAfterImport(app: AppDriver) {
   await app.pressButton('Import from another app');
 }
 
-/** Holds the next task at its progress after `stepCount` steps. */
+/** Ends the next task's time slice after `stepCount` steps, and drops the timer that resumes it. */
 function pauseTask(app: AppDriver, stepCount: number) {
   return app.page.evaluate((maxReadCount) => {
     const { clock } = window.preview.services;
@@ -46,7 +47,11 @@ function pauseTask(app: AppDriver, stepCount: number) {
     const startTimer = window.setTimeout;
     let readCount = 0;
     clock.getEpochMs = () => startMs + (++readCount > maxReadCount ? 1000 : 0);
-    window.setTimeout = (callback, delayMs) => (delayMs === 0 ? 0 : startTimer(callback, delayMs));
+    window.setTimeout = (callback, delayMs) => {
+      if (delayMs !== 0 || readCount <= maxReadCount) return startTimer(callback, delayMs);
+      window.setTimeout = startTimer;
+      return 0;
+    };
   }, stepCount);
 }
 
@@ -80,6 +85,17 @@ defineScreenState('restore-done', RESTORE, async (app) => {
   await app.pressButton('Restore this backup');
   await app.getText('Backup restored').waitFor();
 });
+defineScreenState('restore-reminder-limit', RESTORE, async (app) => {
+  const times = Array.from({ length: 12 }, (_, index) => `${10 + index}:00`);
+  const reminder = { ...BACKUP_FIXTURE.reminders[0], times, weekdays: [0, 1, 2, 3, 4, 5] };
+  await chooseFile(app, JSON.stringify({ ...BACKUP_FIXTURE, reminders: [reminder] }));
+  await app.pressButton('Restore this backup');
+});
+defineScreenState('restore-no-entries', RESTORE, (app) =>
+  chooseFile(app, JSON.stringify({ ...BACKUP_FIXTURE, entries: [] }), {
+    name: 'journal-backup-2027-01-09.json',
+  }),
+);
 defineScreenState('restore-interrupted', RESTORE, async (app) => {
   await chooseSample(app, '90-day backup');
   await app.page.evaluate(() => window.preview.services.keyValueStore.failWritesAfter(5));

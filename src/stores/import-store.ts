@@ -1,3 +1,4 @@
+import { deleteImportedData } from './delete-imported-data';
 import { readJournalData, writeMergePlan, type DataStores } from './journal-tasks';
 import { FILE_TASK_OPTIONS, OperationStore, type OperationState } from './operation-store';
 import { PersistedValue } from './persisted-value';
@@ -6,6 +7,7 @@ import {
   summarizeEntries,
   type EntrySummary,
 } from '../domain/backup/entry-summary';
+import type { Entry } from '../domain/entries/entry';
 import type { AmbiguousDate } from '../domain/import/date-order';
 import type { DateOrder } from '../domain/import/date-parser';
 import type { ImportRecord } from '../domain/import/import-record';
@@ -13,8 +15,6 @@ import { parseImportFileInSteps, type ParsedImportFile } from '../domain/import/
 import { planImport, type ImportPlan } from '../domain/import/plan-import';
 import { runSubtask, visitItems, type Task } from '../domain/tasks/task';
 import { createImportRecordRepository } from '../storage/backup-repositories';
-import { deleteImportedData } from './delete-imported-data';
-import type { Entry } from '../domain/entries/entry';
 
 const MAX_CSV_SIZE_MEGABYTES = 20;
 

@@ -61,16 +61,9 @@ export function findHeader(text: string): HeaderMatch | undefined {
 }
 
 export function formatMissingColumns(closestMatch: HeaderMatch | undefined): string {
-  if (closestMatch) {
-    const { missingLabels } = closestMatch;
-    const subject = missingLabels.length === 1 ? 'This column is' : 'These columns are';
-    return `${subject} missing: ${missingLabels.join('; ')}.`;
-  }
-  const formatTexts = FORMATS.map(
-    ({ sourceName, requirements }) =>
-      `${sourceName}: ${requirements.map(({ label }) => label).join('; ')}.`,
-  );
-  return ['It needs to be a CSV file with one of these sets of columns.', ...formatTexts].join(
-    '\n\n',
-  );
+  const { missingLabels } = closestMatch ?? matchColumns([], BLOOD_PRESSURE_FORMAT);
+  const labelsText = missingLabels.join('; ');
+  if (!closestMatch)
+    return `It isn’t an export from Visible or Bearable. A spreadsheet must be saved as CSV UTF-8, with these columns: ${labelsText}.`;
+  return `${missingLabels.length === 1 ? 'This column is' : 'These columns are'} missing: ${labelsText}.`;
 }

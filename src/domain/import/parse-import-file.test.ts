@@ -66,9 +66,9 @@ test.each([
   expect(parseImportFile(text, IMPORT_OPTIONS)).toEqual({ status: 'invalid', message });
 });
 
-test('names the columns of every format when no column is known', () => {
+test('names the columns that a spreadsheet needs when no column is known', () => {
   expect(parseImportFile('Name,City\nAda,London', IMPORT_OPTIONS).message).toMatch(
-    /Systolic[^]*observation_date[^]*rating\/amount/,
+    'these columns: Date; Systolic and Diastolic, or Pulse.',
   );
 });
 
@@ -84,7 +84,7 @@ test('groups skipped rows by reason, largest group first', () => {
       reason: 'No blood pressure or pulse',
       rowCount: 8,
       cellTextSummary: '',
-      rowNumberSummary: 'Rows 3, 4, 5, 6, 7, 8 and 2 more',
+      rowNumberSummary: 'Rows 3, 4, 5, 6 and 4 more',
     },
     {
       reason: 'Date can’t be read',

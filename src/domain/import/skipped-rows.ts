@@ -2,7 +2,8 @@ import { groupItems } from '../lists/group-items';
 
 export const DUPLICATE_ROW_REASON = 'Same as an earlier row';
 
-const MAX_LISTED_ITEM_COUNT = 6;
+const MAX_LISTED_ROW_COUNT = 4;
+const MAX_LISTED_CELL_COUNT = 10;
 const MAX_CELL_TEXT_LENGTH = 60;
 
 export interface SkippedRow {
@@ -44,9 +45,9 @@ function truncateCellText({ cellText }: SkippedRow): string {
     : cellText;
 }
 
-function summarizeItems(items: readonly (string | number)[]): string {
-  const listedText = items.slice(0, MAX_LISTED_ITEM_COUNT).join(', ');
-  const unlistedCount = items.length - MAX_LISTED_ITEM_COUNT;
+function summarizeItems(items: readonly (string | number)[], maxListedCount: number): string {
+  const listedText = items.slice(0, maxListedCount).join(', ');
+  const unlistedCount = items.length - maxListedCount;
   return unlistedCount > 0 ? `${listedText} and ${unlistedCount} more` : listedText;
 }
 
@@ -55,11 +56,14 @@ export function groupSkippedRows(skippedRows: readonly SkippedRow[]): SkippedRow
   return [...groupItems(skippedRows, (row) => row.reason)]
     .map(([reason, rows]) => {
       const cellTexts = new Set(rows.map(truncateCellText).filter(Boolean));
-      const rowNumbersText = summarizeItems(rows.map((row) => row.rowNumber));
+      const rowNumbersText = summarizeItems(
+        rows.map((row) => row.rowNumber),
+        MAX_LISTED_ROW_COUNT,
+      );
       return {
         reason,
         rowCount: rows.length,
-        cellTextSummary: summarizeItems([...cellTexts]),
+        cellTextSummary: summarizeItems([...cellTexts], MAX_LISTED_CELL_COUNT),
         rowNumberSummary: `${rows.length === 1 ? 'Row' : 'Rows'} ${rowNumbersText}`,
       };
     })

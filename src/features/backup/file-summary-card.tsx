@@ -18,6 +18,8 @@ interface FileSummaryCardProps extends IconAppearance {
   summary: EntrySummary;
   /** Replaces the count if it is 0. */
   emptyText: string;
+  /** Points to details further down the screen. */
+  noticeText?: string;
 }
 
 export const FileSummaryCard = observer(function FileSummaryCard({
@@ -27,6 +29,7 @@ export const FileSummaryCard = observer(function FileSummaryCard({
   fileName,
   summary: { entryCount, dateRange },
   emptyText,
+  noticeText,
 }: FileSummaryCardProps): ReactNode {
   const { locale } = useStores().device;
   const countText = entryCount === 0 ? emptyText : formatEntryCount(entryCount);
@@ -44,6 +47,11 @@ export const FileSummaryCard = observer(function FileSummaryCard({
           </Text>
         )}
       </View>
+      {Boolean(noticeText) && (
+        <Text variant="secondary" weight="semibold" color="salt">
+          {noticeText}
+        </Text>
+      )}
       <Divider />
       <Text variant="caption" color="textSecondary">
         {fileName}

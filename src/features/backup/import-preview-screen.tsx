@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { FileSummaryCard } from './file-summary-card';
 import { KindCountsCard } from './kind-counts-card';
-import { OmittedDataSection } from './omitted-data-section';
+import { listOmissions, OmittedDataSection } from './omitted-data-section';
 import { ScaleConversion } from './scale-conversion';
 import { IMPORT_APPEARANCE } from '../../components/backup-appearances';
 import { formatEntryCount } from '../../domain/backup/entry-summary';
@@ -58,6 +58,7 @@ export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): Re
   const { imports } = useStores();
   const { file, fileName, summary } = preview;
   const hasEntries = summary.entryCount > 0;
+  const omissions = listOmissions(preview);
   const footer = hasEntries ? (
     <Button
       title={`Import ${formatEntryCount(summary.entryCount)}`}
@@ -74,9 +75,14 @@ export function ImportPreviewScreen({ preview }: { preview: ImportPreview }): Re
         fileName={fileName}
         summary={summary}
         emptyText="Nothing to add"
+        noticeText={
+          hasEntries && omissions.length > 0
+            ? 'Part of the file is skipped. See why below.'
+            : undefined
+        }
       />
       {hasEntries && <AddedDataSections preview={preview} />}
-      <OmittedDataSection preview={preview} />
+      <OmittedDataSection omissions={omissions} />
     </StackScreen>
   );
 }

@@ -37,7 +37,7 @@ export const ImportScreen = observer(function ImportScreen(): ReactNode {
         <SuccessScreen
           screenTitle="Import"
           title={`${formatEntryCount(state.record.entryCount)} imported`}
-          message="Your history now shows in History and Trends. You can undo this import here at any time."
+          message="You’ll find them in History, under their dates. You can undo this import here at any time."
         >
           <ListCard>
             <ImportRecordRow record={state.record} />

@@ -14,7 +14,8 @@ interface Omission {
   valueText?: string;
 }
 
-function listOmissions({ file, plan: { omittedCounts } }: ImportPreview): Omission[] {
+/** Accounts for everything in the file that the import does not add. */
+export function listOmissions({ file, plan: { omittedCounts } }: ImportPreview): Omission[] {
   const entryOmissions = [
     { title: 'Already in your journal', entryCount: omittedCounts.alreadyImported },
     {
@@ -38,9 +39,7 @@ function listOmissions({ file, plan: { omittedCounts } }: ImportPreview): Omissi
   return [...entryOmissions, ...rowOmissions, ...(columnOmission.subtitle ? [columnOmission] : [])];
 }
 
-/** Accounts for everything in the file that the import does not add. */
-export function OmittedDataSection({ preview }: { preview: ImportPreview }): ReactNode {
-  const omissions = listOmissions(preview);
+export function OmittedDataSection({ omissions }: { omissions: readonly Omission[] }): ReactNode {
   if (omissions.length === 0) return null;
   return (
     <>

@@ -13,7 +13,7 @@ export function RestoreResultScreen({ result }: { result: RestoreResult }): Reac
     <SuccessScreen
       screenTitle="Restore"
       title="Backup restored"
-      message="Your journal now has everything from the backup."
+      message="Everything in it is now in your journal."
     >
       <MergeCountsCard counts={result} />
       {result.disabledReminderCount > 0 && (

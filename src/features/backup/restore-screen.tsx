@@ -29,12 +29,12 @@ function RestoreStartScreen({ onChooseFile }: { onChooseFile: () => void }): Rea
         <InfoRow
           icon={Eye}
           title="You see it first"
-          subtitle="Check its dates and counts before anything changes."
+          subtitle="Check its dates and counts, then decide."
         />
         <InfoRow
           icon={ShieldCheck}
           title="Nothing is deleted"
-          subtitle="The backup joins what’s already on this phone."
+          subtitle="It joins what’s already on this phone."
         />
       </ListCard>
     </StackScreen>

@@ -60,5 +60,11 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   steps: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  step: { flexGrow: 1, alignItems: 'center', padding: spacing.sm, borderRadius: radius.field },
+  step: {
+    flexGrow: 1,
+    minWidth: 52,
+    alignItems: 'center',
+    padding: spacing.sm,
+    borderRadius: radius.field,
+  },
 });
