@@ -21,7 +21,7 @@ const RootStack = observer(function RootStack(): ReactNode {
         <Stack.Protected guard={!isComplete} redirectTo="(journal)">
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
-        <Stack.Protected guard={isDisclaimerAccepted}>
+        <Stack.Protected guard={isDisclaimerAccepted} redirectTo="onboarding">
           <Stack.Screen name="restore" />
         </Stack.Protected>
       </Stack>

@@ -41,13 +41,14 @@ export function OnboardingStep({
         </Text>
         <Text color="textSecondary">{message}</Text>
         {children}
+        {isStacked && <RestoreLink />}
       </ScrollView>
       <View style={[styles.footer, { paddingBottom }]}>
         <Text variant="compact" weight="regular" color="textSecondary" isCentered>
           {progressText}
         </Text>
         {actions}
-        <RestoreLink />
+        {!isStacked && <RestoreLink />}
       </View>
     </ScreenFrame>
   );
