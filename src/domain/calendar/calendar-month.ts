@@ -1,6 +1,5 @@
+import { DAYS_PER_WEEK } from '../time/duration';
 import { addDays, getWeekday, listDatesInRange, type LocalDate } from '../time/local-date';
-
-export const DAYS_PER_WEEK = 7;
 
 /** Returns the first day of the month that is `monthOffset` months after the month of `date`. */
 export function getMonthStart(date: LocalDate, monthOffset = 0): LocalDate {

@@ -1,7 +1,7 @@
-import { DAYS_PER_WEEK } from '../calendar/calendar-month';
 import { getEarliestEntryDate } from '../entries/entry-time';
 import { formatDate } from '../locale/format-date';
 import type { Locale } from '../locale/locale';
+import { DAYS_PER_WEEK } from '../time/duration';
 import { countDaysBetween, listDatesInRange, type LocalDate } from '../time/local-date';
 import { combineDateAndTime, getLocalDate, type ZonedTimestamp } from '../time/zoned-timestamp';
 

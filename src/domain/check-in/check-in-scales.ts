@@ -8,7 +8,7 @@ export interface CheckInScale {
   /** Shown while the row has no answer. */
   hint: string;
   getLabel: (value: number) => string | undefined;
-  /** Returns the value as a screen reader says it, beginning with the number. */
+  /** Returns the value as an accessibility label, which begins with the number. */
   formatValue: (value: number) => string;
 }
 

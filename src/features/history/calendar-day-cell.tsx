@@ -13,12 +13,25 @@ import { Icon } from '../../ui/icon';
 import { useSelectionHandler } from '../../ui/selection-feedback';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { radius } from '../../ui/tokens';
+import { MIN_TARGET_SIZE, radius } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 const MARKER_SIZE = 12;
 const RING_WIDTH = 2;
 const RING_GAP = 1;
+const TILE_BORDER_WIDTH = 1;
+const TILE_PADDING_TOP = 1;
+
+/** Has no outline, so that it does not look like a day that the user left unlogged. */
+function FutureDayCell({ date }: { date: LocalDate }): ReactNode {
+  return (
+    <View aria-hidden style={styles.futureDay}>
+      <Text variant="compact" color="textSecondary" isCentered>
+        {getDayOfMonth(date)}
+      </Text>
+    </View>
+  );
+}
 
 interface CalendarDayCellProps {
   date: LocalDate;
@@ -34,7 +47,11 @@ export const CalendarDayCell = observer(function CalendarDayCell({
   const { device, journal } = useStores();
   const { colors } = useTheme();
   const selectDate = useSelectionHandler(() => onSelectDate(date));
-  const day = summarizeCalendarDay(journal.getEntries(date));
+  const entries = journal.getEntries(date);
+  // A date after today can have entries if the device moved to an earlier time zone.
+  if (date > device.today && entries.length === 0) return <FutureDayCell date={date} />;
+
+  const day = summarizeCalendarDay(entries);
   const { tileStyle, contentColor } = getDayColors(day, colors);
   const isToday = date === device.today;
   const dayName = isToday ? 'Today' : formatDate(date, 'longWeekday', device.locale);
@@ -81,11 +98,15 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 56,
     alignItems: 'center',
-    paddingTop: 1,
+    paddingTop: TILE_PADDING_TOP,
     paddingBottom: 3,
-    borderWidth: 1,
+    borderWidth: TILE_BORDER_WIDTH,
     borderColor: 'transparent',
     borderRadius: radius.field - RING_WIDTH - RING_GAP,
+  },
+  futureDay: {
+    minHeight: MIN_TARGET_SIZE,
+    paddingTop: RING_WIDTH + RING_GAP + TILE_BORDER_WIDTH + TILE_PADDING_TOP,
   },
   todayNumber: { textDecorationLine: 'underline' },
   markers: { flexDirection: 'row', minHeight: MARKER_SIZE },

@@ -11,6 +11,7 @@ import { spacing } from '../../ui/tokens';
 
 const EXAMPLE_STATUSES: Record<string, DayStatus> = {
   'Worst symptom': { isLogged: true, worstSeverity: 6 },
+  'No symptoms': { isLogged: true, worstSeverity: 0 },
   'Not rated': { isLogged: true, worstSeverity: undefined },
   'Not logged': { isLogged: false, worstSeverity: undefined },
 };
@@ -44,31 +45,26 @@ function DaySwatch(status: DayStatus): ReactNode {
 export function CalendarLegend(): ReactNode {
   return (
     <View aria-hidden style={styles.legend}>
-      <View style={styles.row}>
-        {Object.entries(EXAMPLE_STATUSES).map(([label, status]) => (
-          <LegendItem key={label} label={label}>
-            <DaySwatch {...status} />
-          </LegendItem>
-        ))}
-      </View>
-      <View style={styles.row}>
-        {DAY_MARKERS.map((marker) => (
-          <LegendItem key={marker} label={DAY_MARKER_LABELS[marker]}>
-            <Icon icon={DAY_MARKER_APPEARANCES[marker].icon} size={16} />
-          </LegendItem>
-        ))}
-      </View>
+      {Object.entries(EXAMPLE_STATUSES).map(([label, status]) => (
+        <LegendItem key={label} label={label}>
+          <DaySwatch {...status} />
+        </LegendItem>
+      ))}
+      {DAY_MARKERS.map((marker) => (
+        <LegendItem key={marker} label={DAY_MARKER_LABELS[marker]}>
+          <Icon icon={DAY_MARKER_APPEARANCES[marker].icon} size={16} />
+        </LegendItem>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { gap: spacing.sm },
-  row: {
+  legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
     rowGap: spacing.sm,
   },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },

@@ -17,7 +17,11 @@ export const CalendarMonthHeader = observer(function CalendarMonthHeader({
   selectedDate,
   onSelectDate,
 }: CalendarSelectionProps): ReactNode {
-  const { today, locale } = useStores().device;
+  const { device, journal } = useStores();
+  const { today, locale } = device;
+  const nextMonthStart = getMonthStart(selectedDate, 1);
+  const latestEntryDate = journal.listDates()[0] ?? today;
+  const isLastMonth = nextMonthStart > today && nextMonthStart > latestEntryDate;
 
   function changeMonth(monthOffset: number): void {
     const monthStart = getMonthStart(selectedDate, monthOffset);
@@ -31,7 +35,12 @@ export const CalendarMonthHeader = observer(function CalendarMonthHeader({
       <Text role="heading" variant="section" isCentered style={styles.title}>
         {formatDate(selectedDate, 'monthYear', locale)}
       </Text>
-      <IconButton label="Next month" icon={ChevronRight} onPress={() => changeMonth(1)} />
+      <IconButton
+        label="Next month"
+        icon={ChevronRight}
+        isDisabled={isLastMonth}
+        onPress={() => changeMonth(1)}
+      />
     </View>
   );
 });

@@ -33,11 +33,33 @@ test('shows the entries of the pressed day', async () => {
   expect(screen.getByRole('button', { name: 'Near-faint, 10:00 AM' })).toBeOnTheScreen();
 });
 
-test.each([
-  ['Previous month', 'December 2026'],
-  ['Next month', 'February 2027'],
-])('"%s" shows %s', async (buttonName, expectedTitle) => {
+test('does not present a future day as unlogged', async () => {
   await renderApp({ url: '/calendar' });
+
+  expect(screen.queryByRole('radio', { name: /^10, Sunday/ })).toBeNull();
+});
+
+test('disables "Next month" in the current month', async () => {
+  await renderApp({ url: '/calendar' });
+
+  expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+});
+
+test('reaches an entry whose date is after today', async () => {
+  const note = createEntryFixture('note', { occurredAt: '2027-02-01T08:00:00+09:00' });
+  await renderApp({ url: '/calendar', entries: [note] });
+
+  await pressButton('Next month');
+
+  expect(getDay('1, Monday, Symptoms not rated')).toBeChecked();
+});
+
+test.each([
+  ['Previous month', 'November 2026'],
+  ['Next month', 'January 2027'],
+])('"%s" goes from December 2026 to %s', async (buttonName, expectedTitle) => {
+  await renderApp({ url: '/calendar' });
+  await pressButton('Previous month');
 
   await pressButton(buttonName);
 

@@ -8,7 +8,7 @@ import { CalendarGrid } from './calendar-grid';
 import { CalendarLegend } from './calendar-legend';
 import { CalendarMonthHeader } from './calendar-month-header';
 import { CorruptDataBanner } from '../../components/corrupt-data-banner';
-import { DAYS_PER_WEEK } from '../../domain/calendar/calendar-month';
+import { DAYS_PER_WEEK } from '../../domain/time/duration';
 import type { LocalDate } from '../../domain/time/local-date';
 import { useStores } from '../../stores/store-context';
 import { Card } from '../../ui/card';
