@@ -7,14 +7,29 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 
-test('activates keep-awake under its own tag', async () => {
-  await nativeKeepAwakeService.setKeepAwake(true);
+let libraryCalls;
 
-  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('standing-test');
+beforeEach(() => {
+  libraryCalls = [];
+  jest
+    .mocked(activateKeepAwakeAsync)
+    .mockImplementation((tag) => libraryCalls.push(`activate ${tag}`));
+  jest
+    .mocked(deactivateKeepAwake)
+    .mockImplementation((tag) => libraryCalls.push(`deactivate ${tag}`));
 });
 
-test('deactivates the same tag', async () => {
-  await nativeKeepAwakeService.setKeepAwake(false);
+test('releases a stale tag before it activates keep-awake', async () => {
+  await nativeKeepAwakeService.setKeepAwake(true);
 
-  expect(deactivateKeepAwake).toHaveBeenCalledWith('standing-test');
+  expect(libraryCalls).toEqual(['deactivate standing-test', 'activate standing-test']);
+});
+
+test('ends deactivated if a deactivation follows a pending activation', async () => {
+  await Promise.all([
+    nativeKeepAwakeService.setKeepAwake(true),
+    nativeKeepAwakeService.setKeepAwake(false),
+  ]);
+
+  expect(libraryCalls.at(-1)).toBe('deactivate standing-test');
 });
