@@ -6,8 +6,8 @@ import {
   type ReadingMinute,
   type TestMeasurements,
 } from '../../src/domain/standing-test/standing-test-entry';
-import { SECONDS_PER_MINUTE } from '../../src/domain/standing-test/standing-test-labels';
 import { deriveSymptomId } from '../../src/domain/symptoms/symptom';
+import { SECONDS_PER_MINUTE } from '../../src/domain/time/duration';
 import type { EntryDraft } from '../../src/stores/entry-actions-store';
 
 const TEST_INTERVAL_DAYS = 7;

@@ -71,6 +71,13 @@ defineScreenState('standing-result-stopped', NEW_TEST, async (app) => {
   await app.pressButton('Stop and sit down');
 });
 
+defineScreenState('standing-result-syncope', NEW_TEST, async (app) => {
+  await startStanding(app);
+  await saveReadingAfter(app, 1, '105');
+  await app.pressButton('Stop and sit down');
+  await app.selectRadio('Fainted');
+});
+
 defineScreenState('standing-result-negative-rise', NEW_TEST, async (app) => {
   await startStanding(app);
   await saveReadingAfter(app, 1, '68');

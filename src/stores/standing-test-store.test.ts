@@ -79,6 +79,38 @@ describe('readings', () => {
     expect(standingTest.session.drafts).toEqual([]);
   });
 
+  test('closes an unchanged form when another reading opens', () => {
+    const { standingTest } = createHarnessWithReadings([95]);
+    standingTest.openReading(0);
+
+    standingTest.openReading(1);
+
+    expect(standingTest.session.drafts).toMatchObject([{ minute: 1, values: { heartRate: '95' } }]);
+  });
+
+  test('reopens a half-typed reading with its draft', () => {
+    const { standingTest } = createRunningHarness(MS_PER_MINUTE);
+    standingTest.saveDraft(1, createDraftValues('9'));
+    standingTest.openReading(0);
+
+    standingTest.openReading(1);
+
+    expect(standingTest.session.drafts.at(-1).values.heartRate).toBe('9');
+  });
+
+  test.each([
+    ['Skip', (standingTest) => standingTest.skipReading(5)],
+    ['Cancel', (standingTest) => standingTest.discardDraft(0)],
+  ])('keeps the queued prompt after a double tap on %s', (_buttonName, closeForm) => {
+    const { standingTest } = createRunningHarness(10 * MS_PER_MINUTE);
+    closeForm(standingTest);
+    jest.advanceTimersByTime(200);
+
+    standingTest.skipReading(10);
+
+    expect(standingTest.dueMinute).toBe(10);
+  });
+
   test('does not ask again for a skipped reading', () => {
     const { standingTest } = createRunningHarness(MS_PER_MINUTE);
 
@@ -93,6 +125,12 @@ describe('ending', () => {
     const harness = createHarnessWithReadings([95, 104, 102, 100]);
 
     expect(harness.listEntries()).toMatchObject([{ isComplete: true, durationSeconds: 600 }]);
+  });
+
+  test('shows the advice to sit down after the last reading', () => {
+    const { stores } = createHarnessWithReadings([95, 104, 102, 100]);
+
+    expect(stores.feedback.toast.text).toBe('The test is over. You can sit or lie down.');
   });
 
   test('saves an incomplete test if the last reading is skipped', () => {

@@ -7,6 +7,7 @@ import type { MeasurementFormValues } from '../domain/standing-test/measurement-
 import {
   commitMeasurement,
   commitValidDrafts,
+  openDraft,
   pushDraft,
   removeDraft,
   removeUnchangedDrafts,
@@ -20,7 +21,7 @@ import {
 } from '../domain/standing-test/standing-test-entry';
 import { toBaselineFields, type Measurement } from '../domain/standing-test/test-measurements';
 import {
-  END_SPEECH_TEXT,
+  END_MESSAGE_TEXT,
   findDueMinute,
   listFuturePrompts,
   START_SPEECH_TEXT,
@@ -51,6 +52,7 @@ export class StandingTestStore {
   readonly prompter: StandingTestPrompter;
   private readonly repository: Repository<TestSession | undefined>;
   private tickTimer: ReturnType<typeof setTimeout> | undefined;
+  private formClosedAtMs = 0;
 
   constructor(
     private readonly root: Pick<
@@ -97,12 +99,13 @@ export class StandingTestStore {
 
   /** Throws if the write fails. */
   skipRest(): void {
-    if (this.session?.phase !== 'lying' || this.isDoubleTap(this.session)) return;
+    if (this.session?.phase !== 'lying' || this.isDoubleTap(this.session.startMs)) return;
     this.saveSession({ ...this.session, hasRestTimer: false });
   }
 
   cancelLying(): void {
-    if (this.session?.phase === 'lying' && !this.isDoubleTap(this.session)) this.clearSession();
+    if (this.session?.phase !== 'lying' || this.isDoubleTap(this.session.startMs)) return;
+    this.clearSession();
   }
 
   /** Throws if the write fails. */
@@ -121,6 +124,13 @@ export class StandingTestStore {
     this.prompter.speakText(START_SPEECH_TEXT);
   }
 
+  /** Opens the form that corrects a saved measurement or adds a missing one. */
+  openReading(minute: MeasurementMinute): void {
+    const { session, elapsedSeconds } = this;
+    if (session?.phase !== 'standing') return;
+    this.setSession(openDraft(session, { minute, elapsedSeconds }, this.root.device.locale));
+  }
+
   /** Keeps unsaved input through a new prompt, a stop and a process kill. Never throws. */
   saveDraft(minute: MeasurementMinute, values: MeasurementFormValues): void {
     const { session, elapsedSeconds } = this;
@@ -135,6 +145,7 @@ export class StandingTestStore {
   discardDraft(minute: MeasurementMinute): void {
     if (this.session?.phase !== 'standing') return;
     this.saveSessionBestEffort(removeDraft(this.session, minute));
+    this.formClosedAtMs = this.getNowMs();
   }
 
   /** Adds or corrects a measurement. Throws if the write fails. */
@@ -148,15 +159,16 @@ export class StandingTestStore {
 
   /** Throws if the write fails. */
   skipReading(minute: MeasurementMinute): void {
-    if (this.session?.phase !== 'standing') return;
+    if (this.session?.phase !== 'standing' || this.isDoubleTap(this.formClosedAtMs)) return;
     const skippedMinutes = [...this.session.skippedMinutes, minute];
     this.advanceSession({ ...removeDraft(this.session, minute), skippedMinutes }, minute);
+    this.formClosedAtMs = this.getNowMs();
   }
 
   /** Saves the test with each valid draft. Throws if the write fails. */
   stopTest(): void {
     const { session } = this;
-    if (session?.phase !== 'standing' || this.isDoubleTap(session)) return;
+    if (session?.phase !== 'standing' || this.isDoubleTap(session.startMs)) return;
     this.finishTest(session, hasTimedOut(session, this.getNowMs()) ? 'timeout' : 'stop');
   }
 
@@ -169,9 +181,9 @@ export class StandingTestStore {
     return this.root.services.clock.getEpochMs();
   }
 
-  /** The buttons that end a phase replace the one that started it, and would get its second tap. */
-  private isDoubleTap({ startMs }: TestSession): boolean {
-    return Math.abs(this.getNowMs() - startMs) < DOUBLE_TAP_INTERVAL_MS;
+  /** Each step's buttons replace those of the previous step, and would get their second tap. */
+  private isDoubleTap(previousTapMs: number): boolean {
+    return Math.abs(this.getNowMs() - previousTapMs) < DOUBLE_TAP_INTERVAL_MS;
   }
 
   /** True if the process was killed between the two writes of `finishTest`. */
@@ -208,7 +220,8 @@ export class StandingTestStore {
   private advanceSession(session: StandingSession, answeredMinute: MeasurementMinute): void {
     if (answeredMinute !== LAST_READING_MINUTE) return this.saveSession(session);
     this.finishTest(session, 'lastReading');
-    this.prompter.speakText(END_SPEECH_TEXT);
+    this.prompter.speakText(END_MESSAGE_TEXT);
+    this.root.feedback.showToast({ type: 'success', text: END_MESSAGE_TEXT });
   }
 
   private finishTest(session: StandingSession, endCause: EndCause): StandingTestEntry {

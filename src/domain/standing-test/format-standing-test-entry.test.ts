@@ -10,3 +10,9 @@ test.each([
 
   expect(formatStandingTestEntry(entry)).toEqual({ title, details });
 });
+
+test('names the stop reason', () => {
+  const entry = createStandingTestFixture([], { stopReason: 'syncope' });
+
+  expect(formatStandingTestEntry(entry).details).toBe('70 lying · Incomplete · Fainted');
+});

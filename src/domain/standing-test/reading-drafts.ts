@@ -3,13 +3,17 @@ import type { MeasurementMinute } from './standing-test-entry';
 import { findMeasurement, upsertMeasurement, type Measurement } from './test-measurements';
 import type { ReadingDraft, StandingSession } from './test-session';
 import type { Locale } from '../locale/locale';
-import { createReadingFormValues } from '../vitals/reading-form';
 
-export function findDraft(
+function findDraft(session: StandingSession, minute: MeasurementMinute): ReadingDraft | undefined {
+  return session.drafts.find((draft) => draft.minute === minute);
+}
+
+function getSavedValues(
   session: StandingSession,
   minute: MeasurementMinute,
-): ReadingDraft | undefined {
-  return session.drafts.find((draft) => draft.minute === minute);
+  locale: Locale,
+): ReadingDraft['values'] {
+  return createMeasurementFormValues(findMeasurement(session.measurements, minute), locale);
 }
 
 export function removeDraft(session: StandingSession, minute: MeasurementMinute): StandingSession {
@@ -18,11 +22,10 @@ export function removeDraft(session: StandingSession, minute: MeasurementMinute)
 
 /** Closes each form that holds no unsaved input, so that it cannot hide a new prompt. */
 export function removeUnchangedDrafts(session: StandingSession, locale: Locale): StandingSession {
-  const drafts = session.drafts.filter(({ minute, values }) => {
-    const savedMeasurement = findMeasurement(session.measurements, minute);
-    const savedValues = createMeasurementFormValues(savedMeasurement, locale);
-    return JSON.stringify(values) !== JSON.stringify(savedValues);
-  });
+  const drafts = session.drafts.filter(
+    ({ minute, values }) =>
+      JSON.stringify(values) !== JSON.stringify(getSavedValues(session, minute, locale)),
+  );
   return { ...session, drafts };
 }
 
@@ -33,6 +36,16 @@ export function pushDraft(session: StandingSession, draft: ReadingDraft): Standi
     previousDraft?.values.heartRate === draft.values.heartRate ? previousDraft : draft;
   const { drafts } = removeDraft(session, draft.minute);
   return { ...session, drafts: [...drafts, { ...draft, elapsedSeconds }] };
+}
+
+/** Shows the form for `minute` with its draft or saved values, in place of any unchanged form. */
+export function openDraft(
+  session: StandingSession,
+  { minute, elapsedSeconds }: Omit<ReadingDraft, 'values'>,
+  locale: Locale,
+): StandingSession {
+  const values = findDraft(session, minute)?.values ?? getSavedValues(session, minute, locale);
+  return pushDraft(removeUnchangedDrafts(session, locale), { minute, values, elapsedSeconds });
 }
 
 /** Stores `measurement` in place of its draft, with the draft's `elapsedSeconds`. */
@@ -53,8 +66,7 @@ function commitDraft(
   { minute, values }: ReadingDraft,
   locale: Locale,
 ): StandingSession {
-  const savedMeasurement = findMeasurement(session.measurements, minute);
-  const { systolic, diastolic } = createReadingFormValues(savedMeasurement, locale);
+  const { systolic, diastolic } = getSavedValues(session, minute, locale);
   const validResult = [values, { ...values, diastolic }, { ...values, systolic, diastolic }]
     .map((candidateValues) => parseMeasurementForm(candidateValues, minute, locale))
     .find((result) => result.isValid);

@@ -25,3 +25,9 @@ test('draws the segment across a missing reading as a gap', () => {
 
   expect({ linePath, gapPath }).toEqual({ linePath: 'M18,130L38,30', gapPath: 'M38,30L118,30' });
 });
+
+test('moves the 1-minute label left of its point', () => {
+  const { points } = buildChart([95, 120]);
+
+  expect(points.map(({ labelX }) => labelX)).toEqual([18, 29, 78]);
+});

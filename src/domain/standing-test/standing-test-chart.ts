@@ -5,6 +5,7 @@ import { area } from 'd3-shape';
 import {
   LAST_READING_MINUTE,
   MEASUREMENT_MINUTES,
+  READING_MINUTES,
   type MeasurementMinute,
   type TestMeasurements,
 } from './standing-test-entry';
@@ -13,6 +14,7 @@ import { listMeasurements } from './test-measurements';
 const PLOT_PADDING = { top: 30, right: 26, bottom: 50, left: 18 };
 const LABEL_OFFSET_ABOVE = -12;
 const LABEL_OFFSET_BELOW = 21;
+const LABEL_OFFSET_LEFT = -9;
 const AXIS_LABEL_MARGIN = 6;
 
 // Keeps a change of a few bpm from filling the height of the plot.
@@ -23,6 +25,8 @@ interface ChartPoint {
   heartRate: number;
   x: number;
   y: number;
+  /** Center of the value label. */
+  labelX: number;
   /** Text baseline of the value label, on the side that faces away from the lying line. */
   labelY: number;
 }
@@ -68,9 +72,12 @@ export function buildStandingTestChart(
 
   const baselineY = scaleY(test.baselineHeartRate);
   const points = measurements.map(({ minute, heartRate }) => {
+    const x = scaleX(minute);
     const y = scaleY(heartRate);
     const labelOffset = y > baselineY ? LABEL_OFFSET_BELOW : LABEL_OFFSET_ABOVE;
-    return { minute, heartRate, x: scaleX(minute), y, labelY: y + labelOffset };
+    // The segment after the first reading is often steep enough to cross a centered label.
+    const labelX = minute === READING_MINUTES[0] ? x + LABEL_OFFSET_LEFT : x;
+    return { minute, heartRate, x, y, labelX, labelY: y + labelOffset };
   });
   const segments = pairs(points);
   const isLastPointBelowBaseline = (points.at(-1)?.y ?? baselineY) > baselineY;

@@ -2,9 +2,11 @@ import { z } from 'zod';
 
 import { entryBaseSchema } from '../entries/entry-base';
 import { idSchema } from '../ids';
+import { SECONDS_PER_MINUTE } from '../time/duration';
 import { diastolicSchema, heartRateSchema, systolicSchema } from '../vitals/measurements';
 
 export const LAST_READING_MINUTE = 10;
+export const TEST_DURATION_SECONDS = LAST_READING_MINUTE * SECONDS_PER_MINUTE;
 export const READING_MINUTES = [1, 3, 5, LAST_READING_MINUTE] as const;
 export type ReadingMinute = (typeof READING_MINUTES)[number];
 

@@ -1,4 +1,9 @@
-import type { ReadingMinute, StandingTestEntry } from './standing-test-entry';
+import {
+  LAST_READING_MINUTE,
+  TEST_DURATION_SECONDS,
+  type ReadingMinute,
+  type StandingTestEntry,
+} from './standing-test-entry';
 import {
   formatMinuteList,
   formatReadingTitle,
@@ -15,6 +20,7 @@ import {
 } from './summarize-standing-test';
 import type { EntryText, FormatContext } from '../entries/entry-text';
 import { formatSignedInteger } from '../locale/format-number';
+import { SECONDS_PER_MINUTE } from '../time/duration';
 
 /** One neutral statement about a test. */
 export interface StandingTestFinding extends EntryText {
@@ -27,15 +33,34 @@ export interface StandingTestFinding extends EntryText {
     | 'symptoms';
 }
 
-function formatEnding({ endCause, durationSeconds, readings }: StandingTestEntry): string {
+/** Returns undefined if an edit added a reading that is later than the stored duration. */
+function getValidDurationSeconds({
+  durationSeconds,
+  readings,
+}: StandingTestEntry): number | undefined {
+  if (durationSeconds === undefined) return undefined;
+  const hasLaterReading = readings.some(
+    ({ minute }) => minute * SECONDS_PER_MINUTE > durationSeconds,
+  );
+  return hasLaterReading ? undefined : durationSeconds;
+}
+
+function formatEnding(entry: StandingTestEntry): string {
+  const durationSeconds = getValidDurationSeconds(entry);
   if (durationSeconds !== undefined) {
-    const verb = endCause === 'stop' ? 'Stopped' : 'Ended';
+    const verb = entry.endCause === 'stop' ? 'Stopped' : 'Ended';
     return `${verb} after standing for ${formatTimerSeconds(durationSeconds)}`;
   }
-  const lastReading = readings.at(-1);
+  const lastReading = entry.readings.at(-1);
   return lastReading
     ? `Ended after the ${formatReadingTitle(lastReading.minute)}`
     : 'Ended before the first standing reading';
+}
+
+function hasFullDuration({ durationSeconds = 0, readings }: StandingTestEntry): boolean {
+  return (
+    durationSeconds >= TEST_DURATION_SECONDS || readings.at(-1)?.minute === LAST_READING_MINUTE
+  );
 }
 
 function buildIncompleteFinding(
@@ -44,11 +69,34 @@ function buildIncompleteFinding(
 ): StandingTestFinding | undefined {
   if (isComplete) return undefined;
   const reasonText = entry.stopReason ? `${STOP_REASON_LABELS[entry.stopReason]}. ` : '';
+  const limitationText = hasFullDuration(entry)
+    ? 'Like a shorter test, this one can miss a rise.'
+    : 'A shorter test can miss a later rise.';
   return {
     type: 'incomplete',
     title: formatEnding(entry),
-    details: `${reasonText}No reading at ${formatMinuteList(missingMinutes)}. A shorter test can miss a later rise.`,
+    details: `${reasonText}No reading at ${formatMinuteList(missingMinutes)}. ${limitationText}`,
   };
+}
+
+function buildMinutesFinding(
+  type: StandingTestFinding['type'],
+  title: string,
+  minutes: readonly ReadingMinute[],
+): StandingTestFinding | undefined {
+  if (minutes.length === 0) return undefined;
+  return { type, title, details: `At ${formatMinuteList(minutes)}` };
+}
+
+/** "Only" needs a value at every minute, which a complete test guarantees for heart rate alone. */
+function buildRiseFinding({
+  isComplete,
+  heartRateRiseMinutes,
+}: StandingTestSummary): StandingTestFinding | undefined {
+  const title = `Rise of ${HEART_RATE_RISE_THRESHOLD_BPM} bpm or more`;
+  const finding = buildMinutesFinding('heartRateRise', title, heartRateRiseMinutes);
+  const isSingleRise = isComplete && heartRateRiseMinutes.length === 1;
+  return finding && isSingleRise ? { ...finding, details: `${finding.details} only` } : finding;
 }
 
 function buildSystolicFinding({ systolicChange }: StandingTestSummary): StandingTestFinding {
@@ -70,25 +118,9 @@ export function listStandingTestFindings(
   { getSymptomName }: Pick<FormatContext, 'getSymptomName'>,
 ): StandingTestFinding[] {
   const summary = summarizeStandingTest(entry);
-
-  function buildMinutesFinding(
-    type: StandingTestFinding['type'],
-    title: string,
-    minutes: readonly ReadingMinute[],
-  ): StandingTestFinding | undefined {
-    if (minutes.length === 0) return undefined;
-    // "Only" is unknown if a reading is missing.
-    const suffix = summary.isComplete && minutes.length === 1 ? ' only' : '';
-    return { type, title, details: `At ${formatMinuteList(minutes)}${suffix}` };
-  }
-
   const findings = [
     buildIncompleteFinding(entry, summary),
-    buildMinutesFinding(
-      'heartRateRise',
-      `Rise of ${HEART_RATE_RISE_THRESHOLD_BPM} bpm or more`,
-      summary.heartRateRiseMinutes,
-    ),
+    buildRiseFinding(summary),
     buildSystolicFinding(summary),
     buildMinutesFinding(
       'systolicDrop',

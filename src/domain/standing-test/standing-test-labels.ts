@@ -3,6 +3,7 @@ import {
   type MeasurementMinute,
   type ReadingMinute,
   type Stance,
+  type StandingTestEntry,
   type StopReason,
   type TestContext,
 } from './standing-test-entry';
@@ -27,6 +28,10 @@ export const STOP_REASON_LABELS: Record<StopReason, string> = {
   symptoms: 'Other symptoms',
   interruption: 'Interrupted',
 };
+
+export function formatStopReason({ stopReason }: StandingTestEntry): string | undefined {
+  return stopReason && STOP_REASON_LABELS[stopReason];
+}
 
 /** Returns "Leaning on a wall · Compression worn", or an empty string without context. */
 export function formatTestContext({ stance, hasCompression }: TestContext): string {

@@ -4,15 +4,15 @@ import {
   READING_MINUTES,
   type MeasurementMinute,
 } from './standing-test-entry';
-import { formatReadingTitle, SECONDS_PER_MINUTE } from './standing-test-labels';
+import { formatReadingTitle } from './standing-test-labels';
 import { findMeasurement } from './test-measurements';
-import { REST_DURATION_MINUTES, type StandingSession, type TestSession } from './test-session';
+import { REST_DURATION_SECONDS, type StandingSession, type TestSession } from './test-session';
 import type { NotificationRequest } from '../notifications/notification';
-import { MS_PER_SECOND } from '../time/duration';
+import { MS_PER_SECOND, SECONDS_PER_MINUTE } from '../time/duration';
 
 export const SAFETY_ADVICE_TEXT = 'If you feel faint, sit or lie down right away.';
 export const START_SPEECH_TEXT = `Stand up now and stay still. ${SAFETY_ADVICE_TEXT}`;
-export const END_SPEECH_TEXT = 'The test is over. You can sit or lie down.';
+export const END_MESSAGE_TEXT = 'The test is over. You can sit or lie down.';
 
 interface TestPrompt {
   /** The measurement that the prompt asks for. */
@@ -26,7 +26,7 @@ function listPrompts(session: TestSession): TestPrompt[] {
     return READING_MINUTES.map((minute) => ({ minute, dueSeconds: minute * SECONDS_PER_MINUTE }));
   }
   if (!session.hasRestTimer) return [];
-  return [{ minute: BASELINE_MINUTE, dueSeconds: REST_DURATION_MINUTES * SECONDS_PER_MINUTE }];
+  return [{ minute: BASELINE_MINUTE, dueSeconds: REST_DURATION_SECONDS }];
 }
 
 function isAnswered(session: TestSession, minute: MeasurementMinute): boolean {

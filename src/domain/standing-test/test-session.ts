@@ -9,12 +9,12 @@ import {
   type EndCause,
   type StandingTestEntry,
 } from './standing-test-entry';
-import { SECONDS_PER_MINUTE } from './standing-test-labels';
 import { idSchema } from '../ids';
-import { MS_PER_SECOND } from '../time/duration';
+import { MS_PER_SECOND, SECONDS_PER_MINUTE } from '../time/duration';
 import { toUtcTimestamp, zonedTimestampSchema } from '../time/zoned-timestamp';
 
 export const REST_DURATION_MINUTES = 5;
+export const REST_DURATION_SECONDS = REST_DURATION_MINUTES * SECONDS_PER_MINUTE;
 
 const TIMEOUT_SECONDS = { lying: 30 * SECONDS_PER_MINUTE, standing: 15 * SECONDS_PER_MINUTE };
 

@@ -4,6 +4,7 @@ import { createEntryFixture, TODAY } from '../../../tests/support/entry-fixtures
 import { renderApp } from '../../../tests/support/render-app';
 import {
   fillField,
+  listAnnouncements,
   pressButton,
   selectRadio,
   toggleCheckbox,
@@ -20,6 +21,15 @@ test.each([
   await selectRadio(typeLabel);
 
   expect(screen.queryAllByText(/^Get urgent care if/)).toHaveLength(expectedCount);
+});
+
+test('announces the urgent-care notice', async () => {
+  await renderApp();
+  await pressButton('Episode');
+
+  await selectRadio('Faint');
+
+  expect(listAnnouncements()).toContainEqual(expect.stringMatching(/^Get urgent care if/));
 });
 
 test('shows every optional field on the card', async () => {

@@ -1,4 +1,3 @@
-import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
@@ -6,13 +5,13 @@ import { EntryFormLayout } from './entry-form-layout';
 import { OptionalFields } from './optional-fields';
 import { useEntryForm } from './use-entry-form';
 import { PositionChips } from '../../components/forms/position-chips';
+import { SyncopeNotice } from '../../components/syncope-notice';
 import { TriggerPicker } from '../../components/trigger-picker';
 import { DURATION_RULE } from '../../domain/entries/entry-base';
 import {
   EPISODE_TYPE_LABELS,
   episodeTypeSchema,
   type EpisodeEntry,
-  type EpisodeType,
 } from '../../domain/episodes/episode-entry';
 import {
   createEpisodeFormValues,
@@ -20,16 +19,11 @@ import {
   PEAK_HEART_RATE_RULE,
 } from '../../domain/episodes/episode-form';
 import { useStores } from '../../stores/store-context';
-import { announceMessage } from '../../ui/announce-message';
-import { Banner } from '../../ui/banner';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { FieldError } from '../../ui/fields/field-error';
 import { FieldGroup } from '../../ui/fields/field-group';
 import { FieldLabel } from '../../ui/fields/field-label';
 import { NumberFields } from '../../ui/fields/number-fields';
-
-const SYNCOPE_NOTICE =
-  'Get urgent care if this is your first faint, you were hurt, it happened while exercising or lying down, or you have chest pain or trouble breathing.';
 
 export const EpisodeForm = observer(function EpisodeForm({
   entry,
@@ -47,11 +41,6 @@ export const EpisodeForm = observer(function EpisodeForm({
     form.bindNumber('durationMinutes', DURATION_RULE),
   ];
 
-  function selectEpisodeType(selectedType: EpisodeType): void {
-    form.setFields({ episodeType: selectedType });
-    if (selectedType === 'syncope') announceMessage(SYNCOPE_NOTICE);
-  }
-
   return (
     <EntryFormLayout kind="episode" entry={entry} form={form}>
       <FieldGroup>
@@ -61,18 +50,11 @@ export const EpisodeForm = observer(function EpisodeForm({
           getTitle={(option) => EPISODE_TYPE_LABELS[option]}
           value={episodeType}
           tone="vitals"
-          onSelect={selectEpisodeType}
+          onSelect={(selectedType) => form.setFields({ episodeType: selectedType })}
         />
         <FieldError {...form.bindError('episodeType')} />
       </FieldGroup>
-      {episodeType === 'syncope' && (
-        <Banner
-          icon={HeartHandshake}
-          tone="accent"
-          title="After a faint"
-          message={SYNCOPE_NOTICE}
-        />
-      )}
+      {episodeType === 'syncope' && <SyncopeNotice />}
       <FieldGroup>
         <FieldLabel title="Position" isOptional />
         <PositionChips

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../tests/support/render-app';
 import { createStandingTestFixture } from '../../../tests/support/standing-test-fixtures';
-import { fillField, pressButton, selectDate } from '../../../tests/support/user-actions';
+import {
+  fillField,
+  pressButton,
+  selectDate,
+  selectRadio,
+} from '../../../tests/support/user-actions';
 
 async function openNewTestForm() {
   await renderApp();
@@ -24,6 +29,16 @@ test('shows the result of a test that was entered without the timer', async () =
   await pressButton('Save');
 
   expect(screen.getByLabelText('+34 bpm at 3 min')).toBeOnTheScreen();
+});
+
+test('records why a test that was entered without the timer stopped', async () => {
+  await openNewTestForm();
+  await fillField('Heart rate, Lying', '70');
+  await selectRadio('Fainted');
+
+  await pressButton('Save');
+
+  expect(screen.getByText(/^Fainted\. No reading/)).toBeOnTheScreen();
 });
 
 test('shows an inline error without the lying heart rate', async () => {

@@ -86,8 +86,9 @@ const FinishedTestForm = observer(function FinishedTestForm({
           context={form.values.context}
           onChange={(context) => form.setFields({ context })}
         />
-        {entry?.endCause === 'stop' && (
+        {entry?.endCause !== 'lastReading' && (
           <StopReasonField
+            title="If you stopped early, why?"
             stopReason={form.values.stopReason}
             onChange={(stopReason) => form.setFields({ stopReason })}
           />

@@ -66,7 +66,7 @@ export function HeartRateChart({ test, peakMinute }: HeartRateChartProps): React
         </Text>
         <Path {...lineProps} d={linePath} />
         <Path {...lineProps} d={gapPath} strokeDasharray={[3, 6]} />
-        {points.map(({ minute, heartRate, x, y, labelY }) => (
+        {points.map(({ minute, heartRate, x, y, labelX, labelY }) => (
           <Fragment key={minute}>
             <Circle
               cx={x}
@@ -78,7 +78,7 @@ export function HeartRateChart({ test, peakMinute }: HeartRateChartProps): React
             />
             {minute !== BASELINE_MINUTE && (
               <Text
-                x={x}
+                x={labelX}
                 y={labelY}
                 fill={colors.text}
                 fontFamily={FONT_FAMILIES.bold}

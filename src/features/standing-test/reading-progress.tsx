@@ -4,8 +4,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { createMeasurementFormValues } from '../../domain/standing-test/measurement-form';
-import { findDraft } from '../../domain/standing-test/reading-drafts';
 import {
   MEASUREMENT_MINUTES,
   type MeasurementMinute,
@@ -55,23 +53,18 @@ const ProgressItem = observer(function ProgressItem({
   session: StandingSession;
   minute: MeasurementMinute;
 }): ReactNode {
-  const { standingTest, device } = useStores();
+  const { standingTest } = useStores();
   const isStacked = useIsStackedLayout();
   const measurement = findMeasurement(session.measurements, minute);
   const status = getReadingStatus(session, minute, standingTest.elapsedSeconds);
   const minuteLabel = formatMinuteLabel(minute);
   const valueLabel = measurement ? `${measurement.heartRate}, ${minuteLabel}` : minuteLabel;
 
-  function openForm(): void {
-    const savedValues = createMeasurementFormValues(measurement, device.locale);
-    standingTest.saveDraft(minute, findDraft(session, minute)?.values ?? savedValues);
-  }
-
   return (
     <Touchable
       label={`${valueLabel}, ${STATUS_LABELS[status]}`}
       disabled={status === 'next' || status === 'pending'}
-      onPress={openForm}
+      onPress={() => standingTest.openReading(minute)}
       style={isStacked ? styles.stackedItem : styles.item}
     >
       <StatusIndicator status={status} />

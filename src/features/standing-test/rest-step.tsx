@@ -5,11 +5,8 @@ import { Instruction } from './instruction';
 import { NotificationBanner } from './notification-banner';
 import { SessionLayout } from './session-layout';
 import { TimerRing } from './timer-ring';
-import {
-  formatTimerSeconds,
-  SECONDS_PER_MINUTE,
-} from '../../domain/standing-test/standing-test-labels';
-import { REST_DURATION_MINUTES } from '../../domain/standing-test/test-session';
+import { formatTimerSeconds } from '../../domain/standing-test/standing-test-labels';
+import { REST_DURATION_SECONDS } from '../../domain/standing-test/test-session';
 import { useStores } from '../../stores/store-context';
 import { Button } from '../../ui/button';
 import { Columns } from '../../ui/columns';
@@ -37,11 +34,11 @@ export const RestStep = observer(function RestStep(): ReactNode {
         title="Rest for"
         timeText={formatTimerSeconds(standingTest.secondsUntilNextPrompt)}
         caption="Lying reading is next"
-        fraction={standingTest.elapsedSeconds / (REST_DURATION_MINUTES * SECONDS_PER_MINUTE)}
+        fraction={standingTest.elapsedSeconds / REST_DURATION_SECONDS}
       />
       <Instruction
         title="Lie flat and rest"
-        message="You can close your eyes. Your phone will tell you when it’s time."
+        message="You can close your eyes. Your phone vibrates when it’s time."
       />
       <NotificationBanner />
     </SessionLayout>

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -14,9 +14,11 @@ import { StoppedCard } from './stopped-card';
 import { getTestHref, useRouteTest } from './test-routes';
 import { KIND_APPEARANCES } from '../../components/entry-appearance';
 import { getEntryDate } from '../../domain/entries/entry';
+import { joinTextParts } from '../../domain/entries/entry-text';
 import { formatDate, formatRelativeDate, formatTime } from '../../domain/locale/format-date';
 import type { StandingTestEntry } from '../../domain/standing-test/standing-test-entry';
 import {
+  formatStopReason,
   formatTestContext,
   NOT_A_DIAGNOSIS_TEXT,
 } from '../../domain/standing-test/standing-test-labels';
@@ -47,7 +49,7 @@ const DetailsCard = observer(function DetailsCard({
         icon={Clock}
         tone="note"
         title={`${dateText}, ${formatTime(getLocalTime(entry.occurredAt), locale)}`}
-        subtitle={formatTestContext(entry)}
+        subtitle={joinTextParts([formatStopReason(entry), formatTestContext(entry)])}
       />
     </ListCard>
   );
@@ -56,7 +58,8 @@ const DetailsCard = observer(function DetailsCard({
 export const ResultScreen = observer(function ResultScreen(): ReactNode {
   const router = useRouter();
   const goBack = useGoBack();
-  const { device, entryActions, standingTest } = useStores();
+  const { origin } = useLocalSearchParams();
+  const { device, entryActions } = useStores();
   // Keeps a deleted test on screen during the closing transition.
   const [deletedEntry, setDeletedEntry] = useState<StandingTestEntry>();
   const entry = useRouteTest() ?? deletedEntry;
@@ -70,7 +73,7 @@ export const ResultScreen = observer(function ResultScreen(): ReactNode {
 
   const isToday = getEntryDate(entry) === device.today;
   const dateText = formatDate(getEntryDate(entry), 'monthDay', device.locale);
-  const isJustStopped = entry.endCause === 'stop' && entry.id === standingTest.lastSavedEntry?.id;
+  const isJustStopped = origin === 'timer' && entry.endCause !== 'lastReading';
   return (
     <StackScreen
       title={isToday ? 'Standing test' : `Standing test, ${dateText}`}

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DIZZINESS_ID, TODAY } from '../../../tests/support/entry-fixtures';
+import { tapNotification } from '../../../tests/support/reminder-app';
 import { renderApp } from '../../../tests/support/render-app';
-import { settleApp } from '../../../tests/support/settle-app';
 import { renderRunningTest, saveHeartRate } from '../../../tests/support/standing-test-actions';
 import {
   fillField,
@@ -181,6 +181,33 @@ describe('stop', () => {
     expect(app.stores.journal.getEntries(TODAY)).toMatchObject([{ stopReason: 'presyncope' }]);
   });
 
+  test('asks for the reason after a timeout', async () => {
+    const app = await renderFirstPrompt();
+
+    await app.resumeApp(15 * MS_PER_MINUTE);
+
+    expect(screen.getByRole('radio', { name: 'Fainted' })).toBeOnTheScreen();
+  });
+
+  test('shows the urgent-care notice after a faint', async () => {
+    await renderFirstPrompt();
+    await pressButton('Stop and sit down');
+
+    await selectRadio('Fainted');
+
+    expect(screen.getByText(/^Get urgent care if/)).toBeOnTheScreen();
+  });
+
+  test('omits the advice to sit down when the result is reopened', async () => {
+    await renderFirstPrompt();
+    await pressButton('Stop and sit down');
+    await pressButton('Done');
+
+    await pressButton(/^Standing test, 70 lying/);
+
+    expect(screen.queryByText('Sit or lie down until you feel steady.')).toBeNull();
+  });
+
   test('starts the next test at the preparation', async () => {
     await renderFirstPrompt();
     await pressButton('Stop and sit down');
@@ -219,9 +246,18 @@ describe('returning to the test', () => {
     await pressButton('Minimize');
     await app.resumeApp(MS_PER_MINUTE);
 
-    await act(() => app.services.notifications.tapNotification('Standing test'));
-    await settleApp();
+    await tapNotification(app, 'Standing test');
 
     expect(screen.getByRole('heading', { name: '1-minute reading' })).toBeOnTheScreen();
+  });
+
+  test('opens no new test from the notification of a timed-out one', async () => {
+    const app = await renderRunningTest(withPermission('granted'));
+    await pressButton('Minimize');
+    app.services.clock.advanceTime(16 * MS_PER_MINUTE);
+
+    await tapNotification(app, 'Standing test');
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });
 });

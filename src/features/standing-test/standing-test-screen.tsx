@@ -14,7 +14,7 @@ export const StandingTestScreen = observer(function StandingTestScreen(): ReactN
   const [savedEntryAtMount] = useState(lastSavedEntry);
 
   if (lastSavedEntry && lastSavedEntry !== savedEntryAtMount) {
-    return <Redirect href={getTestHref('result', lastSavedEntry)} />;
+    return <Redirect href={getTestHref('result', lastSavedEntry, { origin: 'timer' })} />;
   }
   if (!session) return <PreparationStep />;
   if (session.phase === 'standing') return <StandingStep session={session} />;

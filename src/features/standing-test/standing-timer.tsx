@@ -6,17 +6,14 @@ import { TimerRing } from './timer-ring';
 import {
   LAST_READING_MINUTE,
   READING_MINUTES,
+  TEST_DURATION_SECONDS,
 } from '../../domain/standing-test/standing-test-entry';
-import {
-  formatTimerSeconds,
-  SECONDS_PER_MINUTE,
-} from '../../domain/standing-test/standing-test-labels';
+import { formatTimerSeconds } from '../../domain/standing-test/standing-test-labels';
 import { useStores } from '../../stores/store-context';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 
-const TEST_DURATION_SECONDS = LAST_READING_MINUTE * SECONDS_PER_MINUTE;
 const MARKER_FRACTIONS = READING_MINUTES.slice(0, -1).map((minute) => minute / LAST_READING_MINUTE);
 
 export const StandingTimer = observer(function StandingTimer(): ReactNode {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { SyncopeNotice } from '../../components/syncope-notice';
 import { stopReasonSchema, type StopReason } from '../../domain/standing-test/standing-test-entry';
 import { STOP_REASON_LABELS } from '../../domain/standing-test/standing-test-labels';
 import { ChoiceChips } from '../../ui/choice-chips';
@@ -7,14 +8,15 @@ import { FieldGroup } from '../../ui/fields/field-group';
 import { FieldLabel } from '../../ui/fields/field-label';
 
 interface StopReasonFieldProps {
+  title: string;
   stopReason: StopReason | undefined;
   onChange: (stopReason: StopReason | undefined) => void;
 }
 
-export function StopReasonField({ stopReason, onChange }: StopReasonFieldProps): ReactNode {
+export function StopReasonField({ title, stopReason, onChange }: StopReasonFieldProps): ReactNode {
   return (
     <FieldGroup>
-      <FieldLabel title="Why did you stop?" isOptional />
+      <FieldLabel title={title} isOptional />
       <ChoiceChips
         options={stopReasonSchema.options}
         getTitle={(option) => STOP_REASON_LABELS[option]}
@@ -22,6 +24,7 @@ export function StopReasonField({ stopReason, onChange }: StopReasonFieldProps):
         onSelect={onChange}
         onClear={() => onChange(undefined)}
       />
+      {stopReason === 'syncope' && <SyncopeNotice />}
     </FieldGroup>
   );
 }

@@ -7,7 +7,7 @@ import { useStores } from '../../stores/store-context';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 
-/** Shown above the result of a test that the user has just stopped. */
+/** Shown above the result of a test that has just been stopped or has just timed out. */
 export function StoppedCard({ entry }: { entry: StandingTestEntry }): ReactNode {
   const { entryActions, feedback } = useStores();
 
@@ -24,7 +24,11 @@ export function StoppedCard({ entry }: { entry: StandingTestEntry }): ReactNode 
         message="Sit or lie down until you feel steady."
       />
       <Card>
-        <StopReasonField stopReason={entry.stopReason} onChange={saveStopReason} />
+        <StopReasonField
+          title="Why did you stop?"
+          stopReason={entry.stopReason}
+          onChange={saveStopReason}
+        />
       </Card>
     </>
   );

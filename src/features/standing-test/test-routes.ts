@@ -4,13 +4,15 @@ import type { StandingTestEntry } from '../../domain/standing-test/standing-test
 import { getLocalDate } from '../../domain/time/zoned-timestamp';
 import { useStores } from '../../stores/store-context';
 
+/** `origin` marks a result that replaces the timer, as opposed to a reopened one. */
 export function getTestHref(
   screenName: 'result' | 'edit',
   { id, occurredAt }: Pick<StandingTestEntry, 'id' | 'occurredAt'>,
+  extraParams?: { origin: 'timer' },
 ): Href {
   return {
     pathname: `/standing-test/${screenName}`,
-    params: { date: getLocalDate(occurredAt), id },
+    params: { date: getLocalDate(occurredAt), id, ...extraParams },
   };
 }
 
