@@ -1,5 +1,5 @@
-import { useId, type ReactNode } from 'react';
-import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import { Path } from 'react-native-svg';
 
 import type { SeriesProps } from './series-style';
 import {
@@ -9,6 +9,7 @@ import {
   listIsolatedPoints,
 } from '../../../domain/charts/series-paths';
 import type { SeriesPoint } from '../../../domain/trends/series';
+import { GradientArea } from '../../../ui/gradient-area';
 
 const MIN_COLUMN_WIDTH = 2.5;
 const MAX_COLUMN_WIDTH = 6.5;
@@ -57,16 +58,9 @@ export function SeriesBand(props: SeriesProps): ReactNode {
 /** The area under daily totals. */
 export function SeriesArea(props: SeriesProps): ReactNode {
   const { series, layout, seriesStyle } = props;
-  const gradientId = useId();
   return (
     <>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={seriesStyle.color} stopOpacity={0.26} />
-          <Stop offset="1" stopColor={seriesStyle.color} stopOpacity={0.03} />
-        </LinearGradient>
-      </Defs>
-      <Path d={buildAreaPath(series, layout)} fill={`url(#${gradientId})`} />
+      <GradientArea path={buildAreaPath(series, layout)} color={seriesStyle.color} />
       <IsolatedColumns {...props} getLowerValue={() => 0} />
     </>
   );
