@@ -8,5 +8,11 @@ export function ChipRow({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: spacing.sm,
+    columnGap: spacing.sm - spacing.xxs,
+  },
 });

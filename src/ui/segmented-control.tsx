@@ -51,7 +51,7 @@ export function SegmentedControl<Option extends string | number>({
             option === value && selectedStyle,
           ]}
         >
-          <Text variant="control" color={option === value ? 'text' : 'textSecondary'} isCentered>
+          <Text variant="control" color={option === value ? 'accent' : 'textSecondary'} isCentered>
             {getTitle(option)}
           </Text>
         </Touchable>
