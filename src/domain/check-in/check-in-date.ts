@@ -1,7 +1,4 @@
 import { getEarliestEntryDate } from '../entries/entry-time';
-import { formatDate } from '../locale/format-date';
-import type { Locale } from '../locale/locale';
-import { DAYS_PER_WEEK } from '../time/duration';
 import { countDaysBetween, listDatesInRange, type LocalDate } from '../time/local-date';
 import { combineDateAndTime, getLocalDate, type ZonedTimestamp } from '../time/zoned-timestamp';
 
@@ -21,10 +18,9 @@ export function resolveCheckInTime(
   return getLocalDate(now) === date ? now : combineDateAndTime(date, END_OF_DAY_TIME, timeZone);
 }
 
-export function formatCheckInQuestion(date: LocalDate, today: LocalDate, locale: Locale): string {
+export function formatCheckInQuestion(date: LocalDate, today: LocalDate): string {
   const ageDays = countDaysBetween(date, today);
   if (ageDays === 0) return 'How was today?';
   if (ageDays === 1) return 'How was yesterday?';
-  if (ageDays >= DAYS_PER_WEEK) return 'How was this day?';
-  return `How was ${formatDate(date, 'longWeekday', locale)}?`;
+  return 'How was this day?';
 }

@@ -34,7 +34,7 @@ export const CheckInDateHeader = observer(function CheckInDateHeader({
   return (
     <View style={styles.header}>
       <Text role="heading" variant="section" style={styles.question}>
-        {formatCheckInQuestion(date, today, locale)}
+        {formatCheckInQuestion(date, today)}
       </Text>
       <DropdownButton
         title={formatRelativeDate(date, today, locale)}
