@@ -9,11 +9,13 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 
-const EXAMPLE_STATUSES: Record<string, DayStatus> = {
-  'Worst symptom': { isLogged: true, worstSeverity: 6 },
-  'No symptoms': { isLogged: true, worstSeverity: 0 },
-  'Not rated': { isLogged: true, worstSeverity: undefined },
-  'Not logged': { isLogged: false, worstSeverity: undefined },
+const EXAMPLE_STATUSES: Record<string, DayStatus[]> = {
+  'Worst symptom': [
+    { isLogged: true, worstSeverity: 0 },
+    { isLogged: true, worstSeverity: 6 },
+  ],
+  'Not rated': [{ isLogged: true, worstSeverity: undefined }],
+  'Not logged': [{ isLogged: false, worstSeverity: undefined }],
 };
 
 function LegendItem({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
@@ -45,26 +47,33 @@ function DaySwatch(status: DayStatus): ReactNode {
 export function CalendarLegend(): ReactNode {
   return (
     <View aria-hidden style={styles.legend}>
-      {Object.entries(EXAMPLE_STATUSES).map(([label, status]) => (
-        <LegendItem key={label} label={label}>
-          <DaySwatch {...status} />
-        </LegendItem>
-      ))}
-      {DAY_MARKERS.map((marker) => (
-        <LegendItem key={marker} label={DAY_MARKER_LABELS[marker]}>
-          <Icon icon={DAY_MARKER_APPEARANCES[marker].icon} size={16} />
-        </LegendItem>
-      ))}
+      <View style={styles.row}>
+        {Object.entries(EXAMPLE_STATUSES).map(([label, statuses]) => (
+          <LegendItem key={label} label={label}>
+            {statuses.map((status, index) => (
+              <DaySwatch key={index} {...status} />
+            ))}
+          </LegendItem>
+        ))}
+      </View>
+      <View style={styles.row}>
+        {DAY_MARKERS.map((marker) => (
+          <LegendItem key={marker} label={DAY_MARKER_LABELS[marker]}>
+            <Icon icon={DAY_MARKER_APPEARANCES[marker].icon} size={16} />
+          </LegendItem>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: {
+  legend: { gap: spacing.sm },
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: spacing.sm,
+    columnGap: spacing.md,
     rowGap: spacing.sm,
   },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
