@@ -52,7 +52,7 @@ export class StandingTestStore {
   readonly prompter: StandingTestPrompter;
   private readonly repository: Repository<TestSession | undefined>;
   private tickTimer: ReturnType<typeof setTimeout> | undefined;
-  private formClosedAtMs = 0;
+  private stepClosedAtMs = 0;
 
   constructor(
     private readonly root: Pick<
@@ -145,7 +145,7 @@ export class StandingTestStore {
   discardDraft(minute: MeasurementMinute): void {
     if (this.session?.phase !== 'standing') return;
     this.saveSessionBestEffort(removeDraft(this.session, minute));
-    this.formClosedAtMs = this.getNowMs();
+    this.stepClosedAtMs = this.getNowMs();
   }
 
   /** Adds or corrects a measurement. Throws if the write fails. */
@@ -159,10 +159,10 @@ export class StandingTestStore {
 
   /** Throws if the write fails. */
   skipReading(minute: MeasurementMinute): void {
-    if (this.session?.phase !== 'standing' || this.isDoubleTap(this.formClosedAtMs)) return;
+    if (this.session?.phase !== 'standing' || this.isDoubleTap()) return;
     const skippedMinutes = [...this.session.skippedMinutes, minute];
     this.advanceSession({ ...removeDraft(this.session, minute), skippedMinutes }, minute);
-    this.formClosedAtMs = this.getNowMs();
+    this.stepClosedAtMs = this.getNowMs();
   }
 
   /** Saves the test with each valid draft. Throws if the write fails. */
@@ -170,6 +170,15 @@ export class StandingTestStore {
     const { session } = this;
     if (session?.phase !== 'standing' || this.isDoubleTap(session.startMs)) return;
     this.finishTest(session, hasTimedOut(session, this.getNowMs()) ? 'timeout' : 'stop');
+    this.stepClosedAtMs = this.getNowMs();
+  }
+
+  /**
+   * Each step's buttons replace those of the previous step, and would get their second tap.
+   * `previousTapMs` defaults to the time of the latest Skip, Cancel or Stop.
+   */
+  isDoubleTap(previousTapMs: number = this.stepClosedAtMs): boolean {
+    return Math.abs(this.getNowMs() - previousTapMs) < DOUBLE_TAP_INTERVAL_MS;
   }
 
   dispose(): void {
@@ -179,11 +188,6 @@ export class StandingTestStore {
 
   private getNowMs(): number {
     return this.root.services.clock.getEpochMs();
-  }
-
-  /** Each step's buttons replace those of the previous step, and would get their second tap. */
-  private isDoubleTap(previousTapMs: number): boolean {
-    return Math.abs(this.getNowMs() - previousTapMs) < DOUBLE_TAP_INTERVAL_MS;
   }
 
   /** True if the process was killed between the two writes of `finishTest`. */

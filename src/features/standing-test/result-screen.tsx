@@ -59,7 +59,7 @@ export const ResultScreen = observer(function ResultScreen(): ReactNode {
   const router = useRouter();
   const goBack = useGoBack();
   const { origin } = useLocalSearchParams();
-  const { device, entryActions } = useStores();
+  const { device, entryActions, standingTest } = useStores();
   // Keeps a deleted test on screen during the closing transition.
   const [deletedEntry, setDeletedEntry] = useState<StandingTestEntry>();
   const entry = useRouteTest() ?? deletedEntry;
@@ -69,6 +69,10 @@ export const ResultScreen = observer(function ResultScreen(): ReactNode {
     if (!(await entryActions.confirmAndDeleteEntry(test))) return;
     setDeletedEntry(test);
     goBack();
+  }
+
+  function closeResult(): void {
+    if (!standingTest.isDoubleTap()) goBack();
   }
 
   const isToday = getEntryDate(entry) === device.today;
@@ -85,7 +89,7 @@ export const ResultScreen = observer(function ResultScreen(): ReactNode {
           onPress={() => router.navigate(getTestHref('edit', entry))}
         />
       }
-      footer={<Button title="Done" onPress={goBack} />}
+      footer={<Button title="Done" onPress={closeResult} />}
     >
       {isJustStopped && <StoppedCard entry={entry} />}
       <RiseCard test={entry} />

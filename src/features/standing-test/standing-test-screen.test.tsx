@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DIZZINESS_ID, TODAY } from '../../../tests/support/entry-fixtures';
 import { tapNotification } from '../../../tests/support/reminder-app';
@@ -179,6 +179,16 @@ describe('stop', () => {
     await selectRadio('Felt faint');
 
     expect(app.stores.journal.getEntries(TODAY)).toMatchObject([{ stopReason: 'presyncope' }]);
+  });
+
+  test('keeps the result open if the second tap of a double tap lands on Done', async () => {
+    await renderFirstPrompt();
+    // pressButton would advance the clock past the double-tap interval.
+    await fireEvent.press(screen.getByRole('button', { name: 'Stop and sit down' }));
+
+    await pressButton('Done');
+
+    expect(screen.getByText('Your test is saved')).toBeOnTheScreen();
   });
 
   test('asks for the reason after a timeout', async () => {
