@@ -28,7 +28,8 @@ async function writePrintOutput() {
 }
 
 function listSharedFiles() {
-  return Share.open.mock.lastCall[0].urls.map((url) => new File(url));
+  const { url, urls = [url] } = Share.open.mock.lastCall[0];
+  return urls.map((fileUrl) => new File(fileUrl));
 }
 
 beforeEach(() => {
@@ -44,6 +45,16 @@ test('offers all written files in one share sheet', async () => {
     ['report.txt', 'Dizziness 6/10'],
     ['report.csv', 'Date,Time'],
   ]);
+});
+
+test('passes a single file as url, which selects ACTION_SEND on Android', async () => {
+  await nativeFileSharingService.shareFiles([TEXT_FILE]);
+
+  expect(Share.open).toHaveBeenLastCalledWith({
+    url: expect.stringMatching(/\/exports\/report\.txt$/),
+    type: 'text/plain',
+    failOnCancel: false,
+  });
 });
 
 test('reports a completed share', async () => {
@@ -67,13 +78,14 @@ test('shares a PDF under its name, also for a second time', async () => {
   ]);
 });
 
-test('passes the page setup in the form that the platform reads', async () => {
+test('passes the page setup and a fixed text zoom in the form that the platform reads', async () => {
   await nativeFileSharingService.sharePdf(PDF_DOCUMENT);
 
   expect(printToFileAsync).toHaveBeenLastCalledWith({
     width: 595,
     height: 842,
     margins: { top: 36, right: 36, bottom: 36, left: 36 },
+    textZoom: 100,
     html: Platform.select({
       ios: '<head></head>',
       android: '<head><style>@page { size: 595pt 842pt; margin: 36pt; }</style></head>',

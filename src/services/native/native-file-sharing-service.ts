@@ -35,6 +35,8 @@ async function printPdfFile({ name, html, pageSetup }: PdfDocument): Promise<Fil
     width: widthPt,
     height: heightPt,
     margins: { top: marginPt, right: marginPt, bottom: marginPt, left: marginPt },
+    // Android's WebView otherwise multiplies font sizes, but not column widths, by the font scale.
+    textZoom: 100,
   });
   // expo-print gives its output a random name.
   const file = prepareExportFile(name);
@@ -44,8 +46,10 @@ async function printPdfFile({ name, html, pageSetup }: PdfDocument): Promise<Fil
 
 /** Leaves `files` in the cache: on Android this resolves before the chosen app has read them. */
 async function openShareSheet(files: File[], mimeType: string | undefined): Promise<ShareResult> {
+  const urls = files.map((file) => file.uri);
   const { success } = await Share.open({
-    urls: files.map((file) => file.uri),
+    // On Android, `urls` selects ACTION_SEND_MULTIPLE, which omits apps that accept only one file.
+    ...(urls.length === 1 ? { url: urls[0] } : { urls }),
     // If the files' extensions denote other types, react-native-share widens this to a wildcard.
     type: mimeType,
     failOnCancel: false,
