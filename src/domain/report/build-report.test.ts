@@ -161,6 +161,31 @@ describe('standing tests', () => {
     expect(readings.rows[1].details).toBe('Entered at 4:10');
   });
 
+  test('moves a long list of symptoms from a reading to a finding', () => {
+    const readings = [{ ...READING, symptomIds: [DIZZINESS_ID, FATIGUE_ID] }];
+    function renameSymptoms({ symptoms }) {
+      symptoms.saveItem({
+        id: DIZZINESS_ID,
+        name: 'Burning pain in both hands and feet',
+        isArchived: false,
+      });
+      symptoms.saveItem({
+        id: FATIGUE_ID,
+        name: 'Pressure at the back of the head',
+        isArchived: false,
+      });
+    }
+
+    const [standingTest] = createTestReport([createJanuaryEntry(1, 'standingTest', { readings })], {
+      arrange: renameSymptoms,
+    }).standingTests;
+
+    expect(standingTest.readings.rows[1].details).toBe('2 symptoms');
+    expect(standingTest.findings.at(-1).title).toBe(
+      'Burning pain in both hands and feet, Pressure at the back of the head',
+    );
+  });
+
   test('puts the latest test first', () => {
     const report = createTestReport([
       createJanuaryEntry(1, 'standingTest'),
@@ -188,7 +213,12 @@ describe('key figures', () => {
     ]);
 
     expect(report.keyFigures).toEqual([
-      { title: 'Sodium a day', value: '3000', unit: 'mg', captionLines: ['equals 7.5 g salt'] },
+      {
+        title: 'Sodium a day',
+        value: '3000',
+        unit: 'mg',
+        captionLines: ['2-day average', 'equals 7.5 g salt'],
+      },
     ]);
   });
 
@@ -198,6 +228,31 @@ describe('key figures', () => {
     });
 
     expect(report.keyFigures).toMatchObject([{ value: '100', unit: 'oz' }]);
+  });
+
+  test('states that an earlier standing test ended in a faint', () => {
+    const readings = [{ minute: 1, heartRate: 104, symptomIds: [] }];
+
+    const report = createTestReport([
+      createJanuaryEntry(1, 'standingTest', { stopReason: 'syncope' }),
+      createJanuaryEntry(5, 'standingTest', { readings }),
+    ]);
+
+    expect(report.keyFigures).toMatchObject([
+      { value: '+34', captionLines: ['2 standing tests', 'fainted in 1'] },
+    ]);
+  });
+
+  test('compares the average standing pulse with the lying one', () => {
+    const report = createTestReport([
+      createJanuaryEntry(1, 'vitals', { heartRate: 100, position: 'standing' }),
+      createJanuaryEntry(2, 'vitals', { heartRate: 110, position: 'standing' }),
+      createJanuaryEntry(3, 'vitals', { heartRate: 68, position: 'lying' }),
+    ]);
+
+    expect(report.keyFigures).toMatchObject([
+      { value: '105', captionLines: ['average', 'lying: 68 bpm'] },
+    ]);
   });
 
   test('counts episodes by type, faints first', () => {

@@ -8,9 +8,17 @@ import type { Entry } from '../entries/entry';
 import { EPISODE_TYPE_LABELS, episodeTypeSchema } from '../episodes/episode-entry';
 import { formatCount, formatSignedInteger } from '../locale/format-number';
 import type { Locale } from '../locale/locale';
+import type { StandingTestEntry } from '../standing-test/standing-test-entry';
 import { summarizeStandingTest } from '../standing-test/summarize-standing-test';
 import { formatChartNumber, formatChartValue } from '../trends/format-trend';
+import type { SeriesSummary } from '../trends/series';
 import type { Position } from '../vitals/measurements';
+
+/** Page one shows only the latest test, and a faint during a test need not be logged as an episode. */
+function listFaintCaptions(tests: readonly StandingTestEntry[]): string[] {
+  const faintCount = tests.filter(({ stopReason }) => stopReason === 'syncope').length;
+  return faintCount === 0 ? [] : [`fainted in ${faintCount}`];
+}
 
 function buildRiseFigure(entries: readonly Entry[]): KeyFigure | undefined {
   const tests = entries.filter((entry) => entry.kind === 'standingTest');
@@ -20,7 +28,7 @@ function buildRiseFigure(entries: readonly Entry[]): KeyFigure | undefined {
     title: 'Largest rise',
     value: formatSignedInteger(largestRise),
     unit: 'bpm',
-    captionLines: [formatCount(tests.length, 'standing test')],
+    captionLines: [formatCount(tests.length, 'standing test'), ...listFaintCaptions(tests)],
   };
 }
 
@@ -43,7 +51,7 @@ function buildHeartRateFigure(entries: readonly Entry[]): KeyFigure | undefined 
     value: String(standingHeartRate),
     unit: 'bpm',
     captionLines:
-      lyingHeartRate === undefined ? ['on average'] : ['on average', `${lyingHeartRate} bpm lying`],
+      lyingHeartRate === undefined ? ['average'] : ['average', `lying: ${lyingHeartRate} bpm`],
   };
 }
 
@@ -70,6 +78,10 @@ function buildCrashFigure(entries: readonly Entry[]): KeyFigure | undefined {
   };
 }
 
+function formatAverageCaption({ loggedDayCount }: SeriesSummary): string {
+  return loggedDayCount === 1 ? '1 day logged' : `${loggedDayCount}-day average`;
+}
+
 function buildSodiumFigure({ sodium, salt }: ReportCharts, locale: Locale): KeyFigure | undefined {
   const sodiumSummary = sodium.seriesList[0]?.summary;
   const saltSummary = salt.seriesList[0]?.summary;
@@ -78,7 +90,10 @@ function buildSodiumFigure({ sodium, salt }: ReportCharts, locale: Locale): KeyF
     title: 'Sodium a day',
     value: formatChartNumber(sodiumSummary.average, sodium, locale),
     unit: sodium.unit,
-    captionLines: [`equals ${formatChartValue(saltSummary.average, salt, locale)} salt`],
+    captionLines: [
+      formatAverageCaption(sodiumSummary),
+      `equals ${formatChartValue(saltSummary.average, salt, locale)} salt`,
+    ],
   };
 }
 
@@ -89,7 +104,7 @@ function buildFluidFigure({ fluid }: ReportCharts, locale: Locale): KeyFigure | 
     title: 'Fluid a day',
     value: formatChartNumber(summary.average, fluid, locale),
     unit: fluid.unit,
-    captionLines: [`over ${formatCount(summary.loggedDayCount, 'day')}`],
+    captionLines: [formatAverageCaption(summary)],
   };
 }
 

@@ -8,8 +8,16 @@ import {
   type Report,
   type ReportStandingTest,
 } from './report';
-import { formatLabelledValues, listRowLines, type ReportTable } from './report-table';
+import {
+  formatLabelledValues,
+  listRowLines,
+  type ReportTable,
+  type ReportTopic,
+} from './report-table';
 import { joinTextParts } from '../entries/entry-text';
+
+/** The topics whose `details` state the unit, which must precede the values. */
+const UNIT_DETAILS_TOPICS: ReportTopic[] = ['intake', 'importedVitals', 'activity'];
 
 function joinParagraphs(paragraphs: readonly (string | false | undefined)[]): string {
   return paragraphs.filter(Boolean).join('\n\n');
@@ -21,9 +29,15 @@ function renderSection(title: string, body: string): string {
 }
 
 function renderRows(table: ReportTable): string[] {
-  return table.rows.map((row) =>
-    joinLines([`- ${row.title}`, ...listRowLines(table, row)]).replaceAll('\n', '\n  '),
-  );
+  return table.rows.map((row) => {
+    const lines = UNIT_DETAILS_TOPICS.includes(table.topic)
+      ? [
+          joinTextParts([row.title, row.details]),
+          formatLabelledValues(table.valueColumns, row.values),
+        ]
+      : [row.title, ...listRowLines(table, row)];
+    return `- ${joinLines(lines).replaceAll('\n', '\n  ')}`;
+  });
 }
 
 function renderTable(table: ReportTable): string {

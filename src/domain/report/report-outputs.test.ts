@@ -51,3 +51,9 @@ test('the text labels each value of a row', () => {
     'SYMPTOMS\n- Dizziness\n  Days affected 1 of 1 · Count 1 · Average 6/10 · Worst 6/10\n  Top triggers: Heat (1)\n',
   );
 });
+
+test('the text states the unit of a measure before its values', () => {
+  const report = createTestReport([createEntryFixture('vitals', { hrv: 42, hrvMethod: 'sdnn' })]);
+
+  expect(renderReportText(report)).toContain('- HRV (SDNN) · ms\n  Average 42 · Min 42 · Max 42');
+});

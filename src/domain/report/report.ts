@@ -36,6 +36,8 @@ export interface KeyFigure {
 
 export interface ReportStandingTest {
   entry: StandingTestEntry;
+  /** "+34 bpm". Undefined without standing readings. */
+  riseText: string | undefined;
   /** "Maximum rise +34 bpm" */
   resultText: string;
   contextText: string;

@@ -2,7 +2,7 @@ import { formatDateAndTime } from './format-values';
 import type { ReportStandingTest } from './report';
 import type { ReportRow } from './report-table';
 import { joinTextParts, type FormatContext } from '../entries/entry-text';
-import { formatSignedInteger } from '../locale/format-number';
+import { formatCount, formatSignedInteger } from '../locale/format-number';
 import type { StandingTestEntry } from '../standing-test/standing-test-entry';
 import { listStandingTestFindings } from '../standing-test/standing-test-findings';
 import {
@@ -20,10 +20,20 @@ import {
 import { formatBloodPressure } from '../vitals/measurements';
 
 const MIN_REPORTED_DELAY_SECONDS = 30;
+/** Two lines of a PDF cell. A longer list is replaced by its count, and a finding has the names. */
+const MAX_SYMPTOM_LIST_LENGTH = 64;
 
 function formatDelay({ minute, elapsedSeconds = 0 }: MeasurementRow): string | undefined {
   const isDelayed = elapsedSeconds - minute * SECONDS_PER_MINUTE >= MIN_REPORTED_DELAY_SECONDS;
   return isDelayed ? `Entered at ${formatTimerSeconds(elapsedSeconds)}` : undefined;
+}
+
+function formatSymptomList({ symptomIds }: MeasurementRow, context: FormatContext): string {
+  return symptomIds.map(context.getSymptomName).join(', ');
+}
+
+function hasLongSymptomList(row: MeasurementRow, context: FormatContext): boolean {
+  return formatSymptomList(row, context).length > MAX_SYMPTOM_LIST_LENGTH;
 }
 
 function buildReadingRow(row: MeasurementRow, context: FormatContext): ReportRow {
@@ -36,7 +46,9 @@ function buildReadingRow(row: MeasurementRow, context: FormatContext): ReportRow
       String(row.pulsePressure ?? ''),
     ],
     details: joinTextParts([
-      row.symptomIds.map(context.getSymptomName).join(', '),
+      hasLongSymptomList(row, context)
+        ? formatCount(row.symptomIds.length, 'symptom')
+        : formatSymptomList(row, context),
       formatDelay(row),
     ]),
   };
@@ -47,19 +59,21 @@ export function buildReportStandingTest(
   context: FormatContext,
 ): ReportStandingTest {
   const { maxHeartRateRise, isComplete, rows } = summarizeStandingTest(entry);
+  const riseText =
+    maxHeartRateRise === undefined ? undefined : `${formatSignedInteger(maxHeartRateRise)} bpm`;
+  const hasSymptomFinding = rows.some((row) => hasLongSymptomList(row, context));
   return {
     entry,
-    resultText:
-      maxHeartRateRise === undefined
-        ? NO_READINGS_TEXT
-        : `Maximum rise ${formatSignedInteger(maxHeartRateRise)} bpm`,
+    riseText,
+    resultText: riseText ? `Maximum rise ${riseText}` : NO_READINGS_TEXT,
     contextText: joinTextParts([
       !isComplete && 'Incomplete',
       entry.stopReason && STOP_REASON_LABELS[entry.stopReason],
       formatTestContext(entry),
     ]),
-    // The readings list the symptoms by minute.
-    findings: listStandingTestFindings(entry, context).filter(({ type }) => type !== 'symptoms'),
+    findings: listStandingTestFindings(entry, context).filter(
+      ({ type }) => type !== 'symptoms' || hasSymptomFinding,
+    ),
     readings: {
       topic: 'standingTest',
       title: formatDateAndTime(entry.occurredAt, context.locale),

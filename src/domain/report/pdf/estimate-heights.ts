@@ -16,7 +16,7 @@ const DEFAULT_LINE_LENGTHS: LineLengths = { title: 24, details: 64 };
 const LINE_LENGTHS: Partial<Record<ReportTopic, LineLengths>> = {
   symptoms: { title: 24, details: 42 },
   medications: { title: 44, details: 42 },
-  standingTest: { title: 8, details: 24 },
+  standingTest: { title: 8, details: 32 },
   notes: { title: 18, details: 105 },
 };
 

@@ -1,36 +1,50 @@
 import { cumsum, sum } from 'd3-array';
 
 import { estimateRowHeights, estimateTextHeight, LINE_HEIGHT_PT } from './estimate-heights';
-import { joinTextParts } from '../../entries/entry-text';
+import { joinLines } from '../format-values';
 import type { PageSetup } from '../page-setup';
 import type { Report, ReportStandingTest } from '../report';
-import type { ReportTable } from '../report-table';
+import type { ReportRow, ReportTable } from '../report-table';
 
-/** The header, the key figures, the headings and footnotes of both tables, and the disclaimer. */
-const FIXED_CONTENT_HEIGHT_PT = 250;
-const QUESTIONS_FRAME_HEIGHT_PT = 40;
-const STANDING_TEST_FRAME_HEIGHT_PT = 100;
-const MIN_READINGS_HEIGHT_PT = 100;
-const MAX_FINDINGS_PER_LINE = 2;
-const MIN_ROW_COUNT = 1;
-const MAX_QUESTION_LINE_COUNT = 8;
+/** Left empty, for the extra lines of a font that is wider than Helvetica. */
+const SAFETY_MARGIN_PT = 2 * LINE_HEIGHT_PT;
+/** The header, the key figures, the headings of both tables, one footnote and the disclaimer. */
+const FIXED_CONTENT_HEIGHT_PT = 220;
 const NAME_LINE_LENGTH = 55;
-const QUESTION_LINE_LENGTH = 115;
 
-/** Runs a long list of questions together as one paragraph, which bounds its height. */
+const QUESTIONS_FRAME_HEIGHT_PT = 40;
+const QUESTION_LINE_LENGTH = 115;
+const MAX_QUESTION_LIST_HEIGHT_PT = 8 * LINE_HEIGHT_PT;
+
+const STANDING_TEST_HEADING_HEIGHT_PT = 42;
+const STANDING_CHART_HEIGHT_PT = 123;
+const READINGS_HEADER_HEIGHT_PT = 35;
+const FINDING_LINE_LENGTH = 85;
+
+/** The height of `formatContinuationText`, whose titles are limited to two lines. */
+const CONTINUATION_HEIGHT_PT = 23;
+const MAX_CONTINUATION_TITLES_LENGTH = 240;
+
+/** Joins a long list of questions into one paragraph, which bounds its height. */
 export function compactQuestions(visitQuestions: string): string {
-  const lines = visitQuestions.split(/\s*\n\s*/);
-  return lines.join(lines.length > MAX_QUESTION_LINE_COUNT ? ' • ' : '\n');
+  const listText = visitQuestions.replace(/\s*\n\s*/g, '\n');
+  const isTooTall =
+    estimateTextHeight(listText, QUESTION_LINE_LENGTH) > MAX_QUESTION_LIST_HEIGHT_PT;
+  return isTooTall ? listText.replaceAll('\n', ' • ') : listText;
+}
+
+function estimateQuestionsHeight(visitQuestions: string): number {
+  const textHeight = estimateTextHeight(compactQuestions(visitQuestions), QUESTION_LINE_LENGTH);
+  return QUESTIONS_FRAME_HEIGHT_PT + textHeight;
 }
 
 function estimateStandingTestHeight({ readings, findings }: ReportStandingTest): number {
-  const readingsHeight = sum(estimateRowHeights(readings));
-  const wrappedFindingsHeight = findings.length > MAX_FINDINGS_PER_LINE ? 2 * LINE_HEIGHT_PT : 0;
-  return (
-    STANDING_TEST_FRAME_HEIGHT_PT +
-    Math.max(MIN_READINGS_HEIGHT_PT, readingsHeight) +
-    wrappedFindingsHeight
+  const findingsHeight = sum(findings, ({ title, details }) =>
+    estimateTextHeight(`${title} · ${details}`, FINDING_LINE_LENGTH),
   );
+  const readingsHeight =
+    READINGS_HEADER_HEIGHT_PT + sum(estimateRowHeights(readings)) + findingsHeight;
+  return STANDING_TEST_HEADING_HEIGHT_PT + Math.max(STANDING_CHART_HEIGHT_PT, readingsHeight);
 }
 
 function estimateAvailableHeight(report: Report, { heightPt, marginPt }: PageSetup): number {
@@ -39,13 +53,23 @@ function estimateAvailableHeight(report: Report, { heightPt, marginPt }: PageSet
   const usedHeight = sum([
     FIXED_CONTENT_HEIGHT_PT,
     estimateTextHeight(patientName, NAME_LINE_LENGTH),
-    visitQuestions
-      ? QUESTIONS_FRAME_HEIGHT_PT +
-        estimateTextHeight(compactQuestions(visitQuestions), QUESTION_LINE_LENGTH)
-      : 0,
+    visitQuestions ? estimateQuestionsHeight(visitQuestions) : 0,
     latestTest ? estimateStandingTestHeight(latestTest) : 0,
   ]);
-  return heightPt - 2 * marginPt - usedHeight;
+  return heightPt - 2 * marginPt - SAFETY_MARGIN_PT - usedHeight;
+}
+
+function countWithinTotal(values: readonly number[], maxTotal: number): number {
+  return cumsum(values).filter((total) => total <= maxTotal).length;
+}
+
+/** Names the rows that the first page omits, so that it lists every medication if possible. */
+function formatContinuationText(rows: readonly ReportRow[]): string {
+  const titleLengths = rows.map(({ title }) => `${title}, `.length);
+  const titleCount = countWithinTotal(titleLengths, MAX_CONTINUATION_TITLES_LENGTH);
+  const titles = rows.slice(0, titleCount).map(({ title }) => title);
+  const suffix = titleCount < rows.length ? ` and ${rows.length - titleCount} more` : '';
+  return `Continued after this page: ${titles.join(', ')}${suffix}.`;
 }
 
 interface TableSplit {
@@ -53,17 +77,17 @@ interface TableSplit {
   continuedTable?: ReportTable;
 }
 
+/** Keeps at least one row on the first page. */
 function splitTable(table: ReportTable, rowHeights: number[], maxHeight: number): TableSplit {
-  const fittingRowCount = cumsum(rowHeights).filter((height) => height <= maxHeight).length;
-  const rowCount = Math.max(MIN_ROW_COUNT, fittingRowCount);
+  if (table.rows.length <= 1 || sum(rowHeights) <= maxHeight) return { firstPageTable: table };
+  const rowCount = Math.max(1, countWithinTotal(rowHeights, maxHeight - CONTINUATION_HEIGHT_PT));
   const remainingRows = table.rows.slice(rowCount);
-  if (remainingRows.length === 0) return { firstPageTable: table };
   return {
     firstPageTable: {
       ...table,
       title: `${table.title} (${rowCount} of ${table.rows.length})`,
       rows: table.rows.slice(0, rowCount),
-      footnote: joinTextParts([`${remainingRows.length} more after this summary`, table.footnote]),
+      footnote: joinLines([formatContinuationText(remainingRows), table.footnote]),
     },
     continuedTable: { ...table, title: `${table.title} (continued)`, rows: remainingRows },
   };

@@ -2,7 +2,8 @@ import type { Markup } from '../markup';
 import type { PageSetup } from '../page-setup';
 import type { ChartStyle } from '../svg/chart-svg';
 
-const FONT_FAMILY = '-apple-system, Roboto, Helvetica, Arial, sans-serif';
+// The height estimates assume Helvetica's widths. iOS has it; Android substitutes its system font.
+const FONT_FAMILY = 'Helvetica, Arial, sans-serif';
 
 // Each text and line color keeps a contrast of 4.5 on white, so a grayscale copy loses nothing.
 const COLORS = {
@@ -21,12 +22,7 @@ export const TREND_CHART_STYLE: ChartStyle = {
   fontFamily: FONT_FAMILY,
   colors: COLORS,
 };
-export const STANDING_CHART_STYLE: ChartStyle = {
-  ...TREND_CHART_STYLE,
-  width: 260,
-  height: 160,
-  fontSize: 11,
-};
+export const STANDING_CHART_STYLE: ChartStyle = { ...TREND_CHART_STYLE, width: 216, height: 150 };
 
 const STYLE_RULES = `
   * { box-sizing: border-box; margin: 0; padding: 0; }
@@ -51,7 +47,7 @@ const STYLE_RULES = `
   .detail-pages > section:first-child { margin-top: 0; }
   h2 { font-size: 11pt; line-height: 14pt; color: ${COLORS.accent}; }
   h3 { font-size: 9pt; line-height: 12pt; }
-  .footnote { margin-top: 3pt; }
+  .footnote { margin-top: 3pt; white-space: pre-line; }
 
   .questions { padding: 6pt 9pt 7pt; border-radius: 5pt; background: ${COLORS.tint}; }
   .questions p { font-size: 9pt; white-space: pre-line; }
@@ -61,9 +57,10 @@ const STYLE_RULES = `
   .key-figures strong { display: block; font-size: 16pt; line-height: 19pt; }
 
   .standing-test { display: flex; gap: 14pt; padding-top: 4pt; }
-  .standing-test > :first-child { flex: none; width: 36%; }
+  .standing-test > :first-child { flex: none; width: 30%; }
   .standing-test > :last-child { flex: 1; }
-  .findings { display: flex; flex-wrap: wrap; gap: 3pt 16pt; margin-top: 4pt; }
+  .findings { margin-top: 4pt; }
+  .findings span { color: ${COLORS.textSecondary}; }
   .chart-row { display: flex; justify-content: space-between; padding-top: 4pt; }
   figure { width: 48%; }
   figure h3 { display: flex; justify-content: space-between; gap: 8pt; }

@@ -70,10 +70,32 @@ test('continues a table that exceeds the first page', () => {
 });
 
 test('has each row of a continued table once', () => {
-  expect(renderHtml([], { arrange: saveFortyMedications }).match(/Tablet \d+/g)).toHaveLength(40);
+  const html = renderHtml([], { arrange: saveFortyMedications });
+
+  expect(html.match(/<th scope="row">Tablet \d+/g)).toHaveLength(40);
 });
 
-test('runs more than eight questions together', () => {
+test('names the continued medications on the first page', () => {
+  const [firstPage] = renderHtml([], { arrange: saveFortyMedications }).split(PAGE_BREAK);
+
+  expect(firstPage).toMatch(/Continued after this page: .*, Tablet 40 2\.5 mg\./);
+});
+
+test('counts the continued medications whose names exceed two lines', () => {
+  const html = renderHtml([createEntryFixture('standingTest')], { arrange: saveFortyMedications });
+
+  expect(html).toMatch(/Continued after this page: .* and \d+ more\./);
+});
+
+test('joins questions that wrap to more than eight lines', () => {
+  const visitQuestions = Array(5)
+    .fill(`${'a'.repeat(150)}?`)
+    .join('\n');
+
+  expect(renderHtml([], { visitQuestions })).toContain('? • a');
+});
+
+test('joins more than eight questions into one paragraph', () => {
   expect(renderHtml([], { visitQuestions: '1\n2\n3\n4\n5\n6\n7\n8\n9' })).toContain('7 • 8 • 9');
 });
 

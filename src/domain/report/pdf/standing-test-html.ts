@@ -7,7 +7,7 @@ import { renderStandingTestSvg } from '../svg/standing-test-svg';
 
 function renderFindings({ findings }: ReportStandingTest): Markup {
   const paragraphs = findings.map(
-    ({ title, details }) => markup`<p>${title}<small>${details}</small></p>`,
+    ({ title, details }) => markup`<p>${title}<span> · ${details}</span></p>`,
   );
   return markup`<div class="findings">${paragraphs}</div>`;
 }
@@ -20,15 +20,15 @@ export function renderLatestStandingTest(test: ReportStandingTest): Markup {
         <p><small>Heart rate in bpm, by minutes standing</small></p>
         ${renderStandingTestSvg(test.entry, STANDING_CHART_STYLE)}
       </div>
-      <div>${renderTable(test.readings)}</div>
-    </div>
-    ${renderFindings(test)}`;
+      <div>${renderTable(test.readings)}${renderFindings(test)}</div>
+    </div>`;
 }
 
 export function renderEarlierStandingTest(test: ReportStandingTest): Markup {
   return markup`<div class="standing-test">
     <div>
-      <h3>${test.readings.title} · ${test.resultText}</h3>
+      <h3>${test.readings.title}</h3>
+      <p><strong>${test.resultText}</strong></p>
       <p>${test.contextText}</p>
       ${renderFindings(test)}
     </div>
