@@ -1,16 +1,9 @@
 import type { AppDriver } from '../support/app-driver';
 import { defineScreenState } from '../support/define-screen-state';
+import { fillVisitDetails, LONGEST_NAME, LONGEST_QUESTIONS } from '../support/report-actions';
 
 const SAMPLE_REPORT = { sampleDayCount: 90, path: '/report' };
 const EMPTY_REPORT = { sampleDayCount: 0, path: '/report' };
-const LONGEST_NAME = 'Alexandria Wilhelmina Featherstonehaugh '.repeat(2);
-const LONGEST_QUESTIONS = 'Could the afternoon dose be moved to the evening?\n'.repeat(20);
-
-async function fillVisitDetails(app: AppDriver, name: string, questions: string) {
-  await app.pressButton(/^Name and questions/);
-  await app.fillField('Your name', name);
-  await app.fillField('Questions for this visit', questions);
-}
 
 async function scrollToHeading(app: AppDriver, name: string) {
   await app.getControl('heading', name).evaluate((heading) => heading.scrollIntoView());
@@ -63,4 +56,10 @@ defineScreenState('report-day-entries', SAMPLE_REPORT, async (app) => {
 defineScreenState('report-share-failure', EMPTY_REPORT, async (app) => {
   await app.useDevPanel((panel) => panel.getByLabel('Exporting a file fails').check());
   await app.pressButton(/^PDF/);
+});
+
+defineScreenState('report-loading', { sampleDayCount: 0 }, async (app) => {
+  // The report is computed after an animation frame.
+  await app.page.evaluate(() => (window.requestAnimationFrame = () => 0));
+  await app.pressButton('Report');
 });

@@ -22,7 +22,7 @@ test('includes the last minute of the range and excludes the next', () => {
 
   store.setCustomRange({ startDate: '2027-01-01', endDate: '2027-01-07' });
 
-  expect(store.report.days.flatMap((day) => day.entries)).toMatchObject([
+  expect(store.computeReport().days.flatMap((day) => day.entries)).toMatchObject([
     { occurredAt: '2027-01-07T23:59:00-08:00' },
   ]);
 });
@@ -53,7 +53,7 @@ test('states that patterns cover 90 days in a 7-day report', () => {
 
   store.updateOptions({ hasPatterns: true });
 
-  expect(store.report.detailTables[0].footnote).toContain('Oct 11, 2026 – Jan 8, 2027');
+  expect(store.computeReport().detailTables[0].footnote).toContain('Oct 11, 2026 – Jan 8, 2027');
 });
 
 test('remembers the options after a restart', () => {
@@ -116,4 +116,15 @@ test('refuses to share a range of more than 90 days', async () => {
 
   expect(stores.feedback.toast.text).toMatch(/^A report can cover up to 90 days/);
   expect(services.fileSharing.sheetFiles).toEqual([]);
+});
+
+test('tells the user if the journal cannot be read for sharing', async () => {
+  const { store, stores } = createReportStore();
+  jest.spyOn(stores.journal, 'getEntriesInRange').mockImplementation(() => {
+    throw new Error('Read failed');
+  });
+
+  await startSharing(store, 'pdf');
+
+  expect(stores.feedback.toast.text).toMatch(/^Couldn’t share the report/);
 });

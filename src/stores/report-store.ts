@@ -1,4 +1,4 @@
-import { action, computed, makeObservable, observableRef } from 'mobx';
+import { action, makeObservable, observableRef } from 'mobx';
 
 import type { RootStore } from './root-store';
 import { yieldToEventLoop } from './yield-to-event-loop';
@@ -44,7 +44,6 @@ export class ReportStore {
       rangeOption: observableRef,
       customRange: observableRef,
       pendingFormat: observableRef,
-      report: computed,
       selectRangeOption: action,
       setCustomRange: action,
       setPendingFormat: action,
@@ -64,9 +63,11 @@ export class ReportStore {
     return this.root.settings.value.reportOptions;
   }
 
-  /** Undefined while there is a `rangeError`. */
-  get report(): Report | undefined {
-    if (this.rangeError) return undefined;
+  /**
+   * Requires a `range` without a `rangeError`. Not a MobX computed value, which would be evaluated
+   * synchronously within the tap that changes `range`.
+   */
+  computeReport(): Report {
     const { device, journal, stepTotals, medications, settings, insights } = this.root;
     const { range } = this;
     return buildReport({
@@ -102,13 +103,13 @@ export class ReportStore {
   /** Never rejects: a failure is shown in a toast. A call during a pending share is ignored. */
   async shareReport(format: ReportFormat): Promise<void> {
     if (this.pendingFormat) return;
-    const { report, rangeError = '' } = this;
-    if (!report) return this.root.feedback.showToast({ type: 'error', text: rangeError });
+    const { rangeError } = this;
+    if (rangeError) return this.root.feedback.showToast({ type: 'error', text: rangeError });
 
     this.setPendingFormat(format);
     try {
       await yieldToEventLoop();
-      await this.openShareSheet(report, format);
+      await this.openShareSheet(this.computeReport(), format);
     } catch (error) {
       this.root.feedback.showError(error, SHARE_FAILURE_MESSAGE);
     } finally {

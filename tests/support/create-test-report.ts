@@ -21,9 +21,7 @@ export function createTestReport(
   const store = new ReportStore(stores);
   store.updateOptions(options);
   store.setCustomRange({ startDate: '2027-01-01', endDate: '2027-01-09' });
-  const { report } = store;
-  if (!report) throw new Error('ReportStore.report is undefined');
-  return report;
+  return store.computeReport();
 }
 
 /** Returns one object per row, keyed by header. */

@@ -1,56 +1,34 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
-import { ChartsCard } from './charts-card';
-import { DailySummariesCard } from './daily-summaries-card';
-import { OverviewCard } from './overview-card';
-import { SectionCard } from './section-card';
-import { EarlierStandingTestsCard, LatestStandingTestCard } from './standing-test-cards';
-import { TableCard } from './table-card';
-import { QUESTIONS_APPEARANCE } from './topic-appearances';
-import { REPORT_DISCLAIMER, SECTION_TITLES } from '../../domain/report/report';
+import { ReportSections } from './report-sections';
+import { useReport } from './use-report';
 import type { ReportStore } from '../../stores/report-store';
-import { EmptyState } from '../../ui/empty-state';
-import { Footnote } from '../../ui/footnote';
+import { Card } from '../../ui/card';
+import { LoadingIndicator } from '../../ui/loading-indicator';
 import { SectionHeader } from '../../ui/section-header';
-import { Text } from '../../ui/text';
 
 export const ReportPreview = observer(function ReportPreview({
   store,
 }: {
   store: ReportStore;
 }): ReactNode {
-  const { report } = store;
-  if (!report) return null;
-  const [latestTest, ...earlierTests] = report.standingTests;
+  const { report, isPending } = useReport(store);
+  if (store.rangeError) return null;
+  const isOutdated = isPending && report !== undefined;
   return (
     <>
-      <SectionHeader title="Preview" caption="This is what you’ll share" />
-      <OverviewCard report={report} />
-      {report.weeks.length === 0 && (
-        <EmptyState
-          icon={FileText}
-          title="No entries to report"
-          message="Choose other dates, or come back after logging a few days."
-        />
+      <SectionHeader
+        title="Preview"
+        caption={isOutdated ? 'Updating…' : 'This is what you’ll share'}
+      />
+      {report ? (
+        <ReportSections report={report} />
+      ) : (
+        <Card>
+          <LoadingIndicator label="Preparing your report" />
+        </Card>
       )}
-      {report.visitQuestions !== '' && (
-        <SectionCard title={SECTION_TITLES.questions} {...QUESTIONS_APPEARANCE}>
-          <Text>{report.visitQuestions}</Text>
-        </SectionCard>
-      )}
-      <TableCard table={report.symptoms} />
-      <TableCard table={report.medications} />
-      {latestTest && <LatestStandingTestCard test={latestTest} />}
-      {earlierTests.length > 0 && <EarlierStandingTestsCard tests={earlierTests} />}
-      {report.detailTables.map((table) => (
-        <TableCard key={table.topic} table={table} />
-      ))}
-      {report.charts.length > 0 && <ChartsCard report={report} />}
-      {report.weeks.length > 0 && <DailySummariesCard report={report} />}
-      {report.notes && <TableCard table={report.notes} />}
-      <Footnote text={`${report.createdText}. ${REPORT_DISCLAIMER}`} />
     </>
   );
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createEntryFixture, TODAY } from '../../../tests/support/entry-fixtures';
 import { renderApp } from '../../../tests/support/render-app';
@@ -9,6 +9,7 @@ import {
   selectRadio,
   toggleCheckbox,
 } from '../../../tests/support/user-actions';
+import { MS_PER_DAY } from '../../domain/time/duration';
 
 async function selectOverlongRange() {
   await renderApp({ url: '/report' });
@@ -20,6 +21,32 @@ test('explains an empty range', async () => {
   await renderApp({ url: '/report' });
 
   expect(screen.getByRole('heading', { name: 'No entries to report' })).toBeOnTheScreen();
+});
+
+test('responds to a range selection before it rebuilds the preview', async () => {
+  await renderApp({ url: '/report' });
+
+  await fireEvent.press(screen.getByRole('radio', { name: '90 days' }));
+
+  expect(screen.getByText('Updating…')).toBeOnTheScreen();
+  expect(screen.getByText('Logged on 0 of 30 days')).toBeOnTheScreen();
+});
+
+test('shares the selected range while the preview is still updating', async () => {
+  const app = await renderApp({ url: '/report' });
+  await fireEvent.press(screen.getByRole('radio', { name: '7 days' }));
+
+  await pressButton(/^PDF/);
+
+  expect(app.services.fileSharing.sheetFiles[0].content).toContain('Logged on 0 of 7 days');
+});
+
+test('moves a preset range forward after midnight', async () => {
+  const app = await renderApp({ url: '/report' });
+
+  await app.resumeApp(MS_PER_DAY);
+
+  expect(screen.getByRole('heading', { name: 'Dec 12, 2026 – Jan 10, 2027' })).toBeOnTheScreen();
 });
 
 test('previews no note by default', async () => {
@@ -51,6 +78,17 @@ test('previews the latest standing test', async () => {
   await renderApp({ url: '/report', entries: [createEntryFixture('standingTest', { readings })] });
 
   expect(screen.getByText('Maximum rise +34 bpm')).toBeOnTheScreen();
+});
+
+test('shows the rise of an earlier standing test while it is collapsed', async () => {
+  const earlierTest = createEntryFixture('standingTest', {
+    occurredAt: '2027-01-02T08:00:00-08:00',
+    readings: [{ minute: 3, heartRate: 104, symptomIds: [] }],
+  });
+
+  await renderApp({ url: '/report', entries: [earlierTest, createEntryFixture('standingTest')] });
+
+  expect(screen.getByRole('button', { name: 'Jan 2, 8:00 AM · +34 bpm' })).toBeOnTheScreen();
 });
 
 test('previews the charts of the PDF', async () => {

@@ -6,6 +6,7 @@ import { SectionCard } from './section-card';
 import { TableGrid } from './table-grid';
 import { TextBlock } from './text-block';
 import { TOPIC_APPEARANCES } from './topic-appearances';
+import { joinTextParts } from '../../domain/entries/entry-text';
 import { SECTION_TITLES, type ReportStandingTest } from '../../domain/report/report';
 import { renderStandingTestSvg } from '../../domain/report/svg/standing-test-svg';
 import { Disclosure } from '../../ui/disclosure';
@@ -41,7 +42,10 @@ export function EarlierStandingTestsCard({ tests }: { tests: ReportStandingTest[
     <SectionCard title={SECTION_TITLES.earlierStandingTests} {...TOPIC_APPEARANCES.standingTest}>
       <View>
         {tests.map((test) => (
-          <Disclosure key={test.entry.id} title={test.readings.title}>
+          <Disclosure
+            key={test.entry.id}
+            title={joinTextParts([test.readings.title, test.riseText])}
+          >
             <TextBlock title={test.resultText} lines={[test.contextText]} />
             <TestDetails test={test} />
           </Disclosure>
