@@ -1,11 +1,13 @@
 import type { Locale } from './locale';
-import { addDays, type DateRange, type LocalDate } from '../time/local-date';
+import { addDays, countDaysBetween, type DateRange, type LocalDate } from '../time/local-date';
 import {
   getLocalDate,
   getLocalTime,
   type LocalTime,
   type ZonedTimestamp,
 } from '../time/zoned-timestamp';
+
+const DAYS_PER_YEAR = 365;
 
 const DATE_FORMATS = {
   monthDay: { month: 'short', day: 'numeric' },
@@ -20,7 +22,6 @@ const DATE_FORMATS = {
 const FORMATS = {
   ...DATE_FORMATS,
   time12Hour: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
-  time24Hour: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 // Constructing an Intl formatter costs about 0.5 ms on Hermes.
@@ -33,6 +34,9 @@ function getFormatter(format: keyof typeof FORMATS, locale: Locale): Intl.DateTi
     formatter = new Intl.DateTimeFormat(locale.languageTag, {
       ...FORMATS[format],
       timeZone: 'UTC',
+      // Month grids are Gregorian and other numbers use ASCII digits, whatever the locale's default.
+      calendar: 'gregory',
+      numberingSystem: 'latn',
     });
     formatters.set(cacheKey, formatter);
   }
@@ -48,8 +52,9 @@ export function formatDate(
 }
 
 export function formatTime(time: LocalTime, locale: Locale): string {
-  const formatter = getFormatter(locale.is24HourClock ? 'time24Hour' : 'time12Hour', locale);
-  return formatter.format(Date.parse(`2000-01-01T${time}:00Z`));
+  // Hermes on Android treats hourCycle h23 as h24, so Intl can format 00:05 as 24:05.
+  if (locale.is24HourClock) return time;
+  return getFormatter('time12Hour', locale).format(Date.parse(`2000-01-01T${time}:00Z`));
 }
 
 function isSameYear(date: LocalDate, otherDate: LocalDate): boolean {
@@ -67,9 +72,10 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate, locale: Lo
   );
 }
 
-/** Omits the years if the range ends in the year of `today`. */
+/** Omits the years if the range ends in the year of `today` and began less than a year ago. */
 export function formatDateRange(range: DateRange, today: LocalDate, locale: Locale): string {
-  const format = isSameYear(range.endDate, today) ? 'monthDay' : 'monthDayYear';
+  const isRecent = countDaysBetween(range.startDate, today) < DAYS_PER_YEAR;
+  const format = isRecent && isSameYear(range.endDate, today) ? 'monthDay' : 'monthDayYear';
   const endText = formatDate(range.endDate, format, locale);
   if (range.startDate === range.endDate) return endText;
   return `${formatDate(range.startDate, format, locale)} – ${endText}`;

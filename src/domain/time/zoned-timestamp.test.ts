@@ -38,3 +38,13 @@ test.each([
 ])('resolves %s', (_description, date, time, expectedTimestamp) => {
   expect(combineDateAndTime(date, time, 'Europe/Berlin')).toBe(expectedTimestamp);
 });
+
+test('reads hour 24 from Intl as the first hour of the same day', () => {
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'format', 'get')
+    .mockReturnValueOnce(() => '1/10/2027, 24:30');
+
+  const timestamp = toZonedTimestamp(Date.parse('2027-01-10T08:30:00Z'), 'America/Los_Angeles');
+
+  expect(timestamp).toBe('2027-01-10T00:30:00-08:00');
+});

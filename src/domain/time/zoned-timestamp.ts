@@ -38,8 +38,9 @@ function getWallClockFormatter(timeZone: string): Intl.DateTimeFormat {
 // On Hermes, Date keeps the previous time zone after travel, so the offset comes from Intl.
 function getOffsetMinutes(epochMs: number, timeZone: string): number {
   const wallClockText = getWallClockFormatter(timeZone).format(epochMs);
-  const [month = 1, day, year = 0, hour, minute] = wallClockText.split(/\D+/).map(Number);
-  const wallClockMinutes = Date.UTC(year, month - 1, day, hour, minute) / MS_PER_MINUTE;
+  const [month = 1, day, year = 0, hour = 0, minute] = wallClockText.split(/\D+/).map(Number);
+  // Hermes on Android treats hourCycle h23 as h24, in which the hour after midnight is 24.
+  const wallClockMinutes = Date.UTC(year, month - 1, day, hour % 24, minute) / MS_PER_MINUTE;
   return wallClockMinutes - Math.floor(epochMs / MS_PER_MINUTE);
 }
 
