@@ -83,3 +83,14 @@ test('throws if MMKV fails to remove a key', () => {
 
   expect(() => store.removeKey('settings')).toThrow('MMKV failed to remove key "settings"');
 });
+
+test('opens the journal again after a failed attempt', () => {
+  createDisk();
+  createMMKV.mockImplementationOnce(() => {
+    throw new Error('Failed to create MMKV instance!');
+  });
+  const store = new MmkvKeyValueStore();
+
+  expect(() => store.getAllKeys()).toThrow('Failed to create MMKV instance!');
+  expect(store.getAllKeys()).toEqual([]);
+});
