@@ -50,7 +50,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
-    'expo-localization',
+    // The text is English, and a mirrored layout would reverse a chart's labels but not its lines.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
     'react-native-health-connect',
     [

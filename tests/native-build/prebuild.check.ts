@@ -72,6 +72,9 @@ describe.each([
     [MANIFEST, 'android:dataExtractionRules="@xml/data_extraction_rules"'],
     [MANIFEST, 'android:fullBackupContent="@xml/backup_rules"'],
     [MANIFEST, 'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE'],
+    [MANIFEST, 'android:supportsRtl="false"'],
+    // With adjustPan, both the window and a sheet would move above the keyboard.
+    [MANIFEST, 'android:windowSoftInputMode="adjustResize"'],
     [MAIN_ACTIVITY, 'symptomvitals://privacy'],
     [
       `${ANDROID_RESOURCES}/xml/data_extraction_rules.xml`,
