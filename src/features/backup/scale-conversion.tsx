@@ -8,6 +8,7 @@ import {
   type RatingScale,
 } from '../../domain/import/rating-scale';
 import { Icon } from '../../ui/icon';
+import { InfoRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { radius, spacing } from '../../ui/tokens';
@@ -19,13 +20,11 @@ export function ScaleConversion({ scale }: { scale: RatingScale }): ReactNode {
   const isUnchanged = isIdentityScale(scale);
   const steps = listScaleSteps(scale);
   return (
-    <View style={styles.container}>
-      <View style={styles.header}>
-        <Text weight="semibold">{label}</Text>
-        <Text variant="caption" color="textSecondary">
-          {`${min}–${max} ${isUnchanged ? 'stays' : 'becomes'} ${targetMin}–${targetMax}`}
-        </Text>
-      </View>
+    <View>
+      <InfoRow
+        title={label}
+        valueText={`${min}–${max} ${isUnchanged ? 'stays' : 'becomes'} ${targetMin}–${targetMax}`}
+      />
       {!isUnchanged && (
         <View
           accessible
@@ -51,18 +50,10 @@ export function ScaleConversion({ scale }: { scale: RatingScale }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, paddingVertical: spacing.md },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-  steps: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  steps: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingBottom: spacing.lg },
   step: {
     flexGrow: 1,
-    minWidth: 52,
+    minWidth: 44,
     alignItems: 'center',
     padding: spacing.sm,
     borderRadius: radius.field,
