@@ -14,7 +14,7 @@ function scrollOnePage(page: Page): Promise<boolean> {
       (element) =>
         getComputedStyle(element).overflowY === 'auto' &&
         element.checkVisibility() &&
-        !element.closest('[aria-hidden="true"]'),
+        !element.closest('[aria-hidden="true"], [inert]'),
     );
     if (!scrollView) return false;
     const previousOffset = scrollView.scrollTop;
