@@ -12,6 +12,7 @@ import { Columns } from '../../ui/columns';
 import { Divider } from '../../ui/divider';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { useIsStackedLayout } from '../../ui/use-is-stacked-layout';
 import { ValueText } from '../../ui/value-text';
 
 function Caption({ text }: { text: string }): ReactNode {
@@ -46,12 +47,13 @@ function ValueRow({ value }: { value: LatestValue }): ReactNode {
 export const HealthVitalsCard = observer(function HealthVitalsCard(): ReactNode {
   const { health } = useStores();
   const { statusText } = useHealthStatusText();
+  const isStacked = useIsStackedLayout();
   const values = health.isConnected ? health.latestVitals.listValues() : [];
   if (values.length === 0) return null;
 
   // An ECG classification is too long for a column, and a single column leaves the card empty.
   const numericValues = values.filter((value) => value.type !== 'ecgClass');
-  const hasColumns = numericValues.length > 1;
+  const hasColumns = !isStacked && numericValues.length > 1;
   const rowValues = values.filter((value) => !hasColumns || !numericValues.includes(value));
   const { icon, tone } = HEALTH_APPEARANCE;
   return (
