@@ -1,3 +1,4 @@
+import { DIZZINESS_ID } from '../../tests/support/entry-fixtures';
 import {
   createMeasurement,
   startStandingSession,
@@ -183,6 +184,15 @@ describe('ending', () => {
     expect(harness.listEntries()[0].readings).toMatchObject([
       { heartRate: 95, ...expectedPressure },
     ]);
+  });
+
+  test('keeps in the note the symptoms of a draft without a heart rate', () => {
+    const harness = createRunningHarness(MS_PER_MINUTE);
+    harness.standingTest.saveDraft(1, { ...createDraftValues(''), symptomIds: [DIZZINESS_ID] });
+
+    harness.standingTest.stopTest();
+
+    expect(harness.listEntries()[0].note).toBe('Symptoms at 1 min: Dizziness');
   });
 
   test('keeps the saved reading on stop if its correction is invalid', () => {

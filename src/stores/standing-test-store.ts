@@ -7,6 +7,7 @@ import type { MeasurementFormValues } from '../domain/standing-test/measurement-
 import {
   commitMeasurement,
   commitValidDrafts,
+  formatUnsavedSymptoms,
   openDraft,
   pushDraft,
   removeDraft,
@@ -57,7 +58,13 @@ export class StandingTestStore {
   constructor(
     private readonly root: Pick<
       RootStore,
-      'services' | 'storageStatus' | 'device' | 'settings' | 'journal' | 'feedback'
+      | 'services'
+      | 'storageStatus'
+      | 'device'
+      | 'settings'
+      | 'journal'
+      | 'feedback'
+      | 'formatContext'
     >,
   ) {
     this.prompter = new StandingTestPrompter(root);
@@ -229,9 +236,12 @@ export class StandingTestStore {
   }
 
   private finishTest(session: StandingSession, endCause: EndCause): StandingTestEntry {
-    const { device, journal } = this.root;
+    const { device, journal, formatContext } = this.root;
     const finalSession = commitValidDrafts(session, device.locale);
-    const entry = buildSessionEntry(finalSession, endCause, this.getNowMs());
+    const entry = {
+      ...buildSessionEntry(finalSession, endCause, this.getNowMs()),
+      note: formatUnsavedSymptoms(finalSession, formatContext),
+    };
     journal.saveEntry(entry);
     this.lastSavedEntry = entry;
     this.clearSession();

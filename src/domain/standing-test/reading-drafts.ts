@@ -1,7 +1,9 @@
 import { createMeasurementFormValues, parseMeasurementForm } from './measurement-form';
 import type { MeasurementMinute } from './standing-test-entry';
+import { formatMinuteLabel } from './standing-test-labels';
 import { findMeasurement, upsertMeasurement, type Measurement } from './test-measurements';
 import type { ReadingDraft, StandingSession } from './test-session';
+import type { FormatContext } from '../entries/entry-text';
 import type { Locale } from '../locale/locale';
 
 function findDraft(session: StandingSession, minute: MeasurementMinute): ReadingDraft | undefined {
@@ -79,4 +81,21 @@ export function commitValidDrafts(session: StandingSession, locale: Locale): Sta
     (updatedSession, draft) => commitDraft(updatedSession, draft, locale),
     session,
   );
+}
+
+/** A draft without a heart rate cannot become a reading, so the test's note keeps its symptoms. */
+export function formatUnsavedSymptoms(
+  { drafts, measurements }: StandingSession,
+  { getSymptomName }: Pick<FormatContext, 'getSymptomName'>,
+): string {
+  return drafts
+    .filter(
+      ({ minute, values }) =>
+        values.symptomIds.length > 0 && !findMeasurement(measurements, minute),
+    )
+    .map(({ minute, values }) => {
+      const symptomNames = values.symptomIds.map(getSymptomName);
+      return `Symptoms at ${formatMinuteLabel(minute)}: ${symptomNames.join(', ')}`;
+    })
+    .join('\n');
 }
