@@ -195,6 +195,16 @@ describe('ending', () => {
     expect(harness.listEntries()[0].note).toBe('Symptoms at 1 min: Dizziness');
   });
 
+  test('truncates a note of unsaved symptoms to the length that an entry accepts', () => {
+    const harness = createRunningHarness(MS_PER_MINUTE);
+    const symptomIds = Array.from({ length: 100 }, () => DIZZINESS_ID);
+    harness.standingTest.saveDraft(1, { ...createDraftValues(''), symptomIds });
+
+    harness.standingTest.stopTest();
+
+    expect(harness.listEntries()[0].note).toHaveLength(1000);
+  });
+
   test('keeps the saved reading on stop if its correction is invalid', () => {
     const harness = createHarnessWithReadings([95]);
     harness.standingTest.saveDraft(1, createDraftValues('9'));

@@ -3,6 +3,7 @@ import type { MeasurementMinute } from './standing-test-entry';
 import { formatMinuteLabel } from './standing-test-labels';
 import { findMeasurement, upsertMeasurement, type Measurement } from './test-measurements';
 import type { ReadingDraft, StandingSession } from './test-session';
+import { MAX_NOTE_LENGTH } from '../entries/entry-base';
 import type { FormatContext } from '../entries/entry-text';
 import type { Locale } from '../locale/locale';
 
@@ -97,5 +98,6 @@ export function formatUnsavedSymptoms(
       const symptomNames = values.symptomIds.map(getSymptomName);
       return `Symptoms at ${formatMinuteLabel(minute)}: ${symptomNames.join(', ')}`;
     })
-    .join('\n');
+    .join('\n')
+    .slice(0, MAX_NOTE_LENGTH);
 }
