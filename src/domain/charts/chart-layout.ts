@@ -38,7 +38,7 @@ export interface ChartLayout {
 function listTickValues(chart: TrendChart): number[] {
   const { seriesList, fixedTicks, isDailyTotal, hasZeroBaseline, target } = chart;
   if (fixedTicks) return fixedTicks;
-  const values = seriesList.flatMap(({ summary }) => (summary ? [summary.min, summary.max] : []));
+  const values = seriesList.flatMap(({ points }) => points).flatMap(({ min, max }) => [min, max]);
   if (isDailyTotal || hasZeroBaseline) values.push(0);
   if (target !== undefined) values.push(target);
   const [minValue = 0, maxValue = 0] = extent(values);

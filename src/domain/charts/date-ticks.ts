@@ -2,9 +2,9 @@ import { range as listIntegers } from 'd3-array';
 
 import { formatDate } from '../locale/format-date';
 import type { Locale } from '../locale/locale';
+import { DAYS_PER_WEEK } from '../time/duration';
 import { addDays, countDaysBetween, type DateRange } from '../time/local-date';
 
-const DAYS_PER_WEEK = 7;
 const MAX_DATE_TICK_COUNT = 4;
 const DATE_LABEL_WIDTH_EM = 5;
 const WEEKDAY_LABEL_WIDTH_EM = 2.6;

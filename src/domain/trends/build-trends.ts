@@ -6,6 +6,7 @@ import {
   buildStepsChart,
 } from './total-charts';
 import { hasAnyData, type TrendChart } from './trend-chart';
+import { detachUnfinishedTotal } from './unfinished-total';
 import {
   buildBloodPressureChart,
   buildHeartRateChart,
@@ -49,6 +50,7 @@ interface TrendInput {
   entries: readonly Entry[];
   /** The step totals within `range`. */
   stepTotals: readonly StepTotal[];
+  /** Ends today. */
   range: DateRange;
   settings: Settings;
   symptom: Symptom | undefined;
@@ -80,6 +82,7 @@ function buildHrvTrends(entries: readonly Entry[], range: DateRange): Trend[] {
 /** Returns the trends in display order. */
 export function buildTrends(input: TrendInput): Trend[] {
   const { entries, stepTotals, range, settings, symptom, position } = input;
+  const today = range.endDate;
   const moodTrend: Trend = {
     id: 'mood',
     title: 'Mood and energy',
@@ -90,6 +93,7 @@ export function buildTrends(input: TrendInput): Trend[] {
     buildExerciseChart(entries, range),
     buildToleranceChart(entries, range),
   );
+  const stepsChart = detachUnfinishedTotal(buildStepsChart(stepTotals, range), today);
   return [
     createTrend('heartRate', buildHeartRateChart(entries, range, position)),
     symptom && {
@@ -98,11 +102,11 @@ export function buildTrends(input: TrendInput): Trend[] {
     },
     createTrend('bloodPressure', buildBloodPressureChart(entries, range)),
     omitIfEmpty(createTrend('standingRise', buildStandingRiseChart(entries, range))),
-    createTrend('fluid', buildFluidChart(entries, range, settings)),
-    createTrend('salt', buildSaltChart(entries, range, settings)),
+    createTrend('fluid', detachUnfinishedTotal(buildFluidChart(entries, range, settings), today)),
+    createTrend('salt', detachUnfinishedTotal(buildSaltChart(entries, range, settings), today)),
     moodTrend,
     omitIfEmpty(exerciseTrend),
-    omitIfEmpty(createTrend('steps', buildStepsChart(stepTotals, range))),
+    omitIfEmpty(createTrend('steps', stepsChart)),
     omitIfEmpty(createTrend('restingHeartRate', buildRestingHeartRateChart(entries, range))),
     ...buildHrvTrends(entries, range),
     createTrend('vo2', buildVo2Chart(entries, range)),

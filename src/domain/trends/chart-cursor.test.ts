@@ -1,4 +1,5 @@
 import { findLatestPoint, findNearestPoint, formatCursorText } from './chart-cursor';
+import { buildStepsChart } from './total-charts';
 import { buildBloodPressureChart, buildHeartRateChart, buildVo2Chart } from './vitals-charts';
 import { GERMAN_LOCALE, US_LOCALE } from '../../../dev/fakes/fake-locale-service';
 import { TODAY } from '../../../tests/support/entry-fixtures';
@@ -37,6 +38,15 @@ test('formats a daily mean with its range', () => {
     unit: 'bpm (72–112)',
     caption: 'Thu, Jan 7 · average',
   });
+});
+
+test.each([
+  ['2027-01-08', 'Yesterday · total'],
+  [TODAY, 'Today · so far'],
+])('captions the daily total of %s "%s"', (date, expectedCaption) => {
+  const chart = buildStepsChart([{ date, stepCount: 800 }], WEEK_RANGE);
+
+  expect(formatLatestText(chart).caption).toBe(expectedCaption);
 });
 
 test('formats a reading in the locale', () => {

@@ -71,7 +71,10 @@ export function formatCursorText(
     const positions = new Set(points.flatMap((point) => point.position ?? []));
     return { value, unit, caption: joinTextParts([timeText, [...positions].join(', ')]) };
   }
-  if (chart.isDailyTotal) return { value, unit, caption: `${dateText} · total` };
+  if (chart.isDailyTotal) {
+    const totalText = cursorPoint.date === today ? 'so far' : 'total';
+    return { value, unit, caption: `${dateText} · ${totalText}` };
+  }
   if (points.every(({ min, max }) => min === max)) return { value, unit, caption: dateText };
   const extentText = points.map((point) => formatExtent(point, chart, locale)).join(' / ');
   return { value, unit: `${unit} (${extentText})`, caption: `${dateText} · average` };

@@ -45,5 +45,5 @@ export function formatInsufficientData(
   if (!chart || !point) return 'Nothing in this range';
   const { value, unit } = formatCursorText(chart, point, today, locale);
   const valueText = unit.startsWith('/') ? value + unit : `${value} ${unit}`;
-  return `${chart.isDailyTotal ? 'One day' : 'One'} so far: ${valueText}`;
+  return `${chart.isDailyTotal ? 'One day' : 'One'} in this range: ${valueText}`;
 }

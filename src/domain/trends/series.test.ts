@@ -10,7 +10,7 @@ function createDailyObservations(daysOfMonth) {
   return daysOfMonth.map((dayOfMonth) => ({ date: `2027-01-0${dayOfMonth}`, value: 70 }));
 }
 
-test('places each reading of a 7-day range at its time of day', () => {
+test('positions each reading of a 7-day range at its time of day', () => {
   const { points } = buildSeries(SAME_DAY_OBSERVATIONS, WEEK_RANGE, 'break');
 
   expect(points).toMatchObject([

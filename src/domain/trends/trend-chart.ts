@@ -23,6 +23,8 @@ export interface TrendChart {
   /** Extends the value axis to 0, as `isDailyTotal` also does. */
   hasZeroBaseline?: boolean;
   isDailyTotal?: boolean;
+  /** True if the summary excludes the unfinished total of today. */
+  hasDetachedTotal?: boolean;
   target?: number;
 }
 

@@ -2,12 +2,9 @@ import { useFocusEffect } from 'expo-router';
 import { autorun } from 'mobx';
 import { startTransition, useCallback, useState } from 'react';
 
+import { scheduleAfterPaint } from '../../components/schedule-after-paint';
 import type { Trend } from '../../domain/trends/build-trends';
 import { useStores } from '../../stores/store-context';
-
-function scheduleAfterPaint(callback: () => void): void {
-  requestAnimationFrame(() => setTimeout(callback, 0));
-}
 
 /**
  * Returns undefined until the first computation. Observes the stores only while the screen has

@@ -7,9 +7,11 @@ import { getSeriesStyle, TARGET_DASH_PATTERN } from './series-style';
 import { SummaryStatistics } from './summary-statistics';
 import { formatChartValue } from '../../../domain/trends/format-trend';
 import type { TrendChart } from '../../../domain/trends/trend-chart';
+import { UNFINISHED_TOTAL_NOTE } from '../../../domain/trends/unfinished-total';
 import { useStores } from '../../../stores/store-context';
 import type { Tone } from '../../../ui/colors';
 import { Divider } from '../../../ui/divider';
+import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import { spacing } from '../../../ui/tokens';
 
@@ -47,6 +49,11 @@ export const ChartSummary = observer(function ChartSummary({
           <SummaryStatistics series={series} chart={chart} locale={locale} />
         </View>
       ))}
+      {chart.hasDetachedTotal && (
+        <Text variant="caption" color="textSecondary">
+          {UNFINISHED_TOTAL_NOTE}
+        </Text>
+      )}
     </>
   );
 });
