@@ -2,7 +2,11 @@ import { getEntryDate } from '../../src/domain/entries/entry';
 import { groupItems } from '../../src/domain/lists/group-items';
 import { DEFAULT_SYMPTOMS } from '../../src/domain/symptoms/symptom';
 import { DIZZINESS_ID } from '../../tests/support/entry-fixtures';
-import { createDailyEntries, createRandomValues } from '../../tests/support/insights-fixtures';
+import {
+  createDailyEntries,
+  createIdenticalDays,
+  createRandomValues,
+} from '../../tests/support/insights-fixtures';
 import type { AppDriver } from '../support/app-driver';
 import { defineScreenState } from '../support/define-screen-state';
 import { restartWithStoredValues } from '../support/restart-with-stored-values';
@@ -50,6 +54,10 @@ defineScreenState('insights-no-pattern', EMPTY_JOURNAL, (app) =>
 );
 
 defineScreenState('insights-days-too-alike', EMPTY_JOURNAL, (app) =>
+  restartWithEntries(app, createIdenticalDays(40)),
+);
+
+defineScreenState('insights-symptoms-only', EMPTY_JOURNAL, (app) =>
   restartWithEntries(app, createDailyEntries('symptom', 40)),
 );
 

@@ -1,4 +1,4 @@
-import { action, computed, makeObservable, observableRef } from 'mobx';
+import { action, computed, makeObservable, observableRef, reaction } from 'mobx';
 
 import type { RootStore } from './root-store';
 import { yieldToEventLoop } from './yield-to-event-loop';
@@ -8,7 +8,7 @@ import {
   type PatternAnalysis,
 } from '../domain/insights/analyze-patterns';
 import type { FormattedPattern } from '../domain/insights/format-pattern';
-import type { JournalDay } from '../domain/insights/journal-day';
+import { hasRegularCheckIns, type JournalDay } from '../domain/insights/journal-day';
 import { countSymptoms, type SymptomCounts } from '../domain/insights/symptom-counts';
 import { compareWeeks, type WeeklyComparison } from '../domain/insights/weekly-comparison';
 import {
@@ -23,6 +23,7 @@ const BATCH_DAY_COUNT = 30;
 
 export interface Insights {
   patternAnalysis: PatternAnalysis;
+  hasRegularCheckIns: boolean;
   weeklyComparisons: WeeklyComparison[];
   symptomCounts: SymptomCounts[];
 }
@@ -73,6 +74,18 @@ export class InsightsStore {
     }
   }
 
+  /** Loads the insights now, after each journal change and on a new day. Returns a disposer. */
+  watchInsights(): () => void {
+    const { device, journal } = this.root;
+    const reloadInsights = (): void => void this.loadInsights();
+    const removeListener = journal.addChangeListener(reloadInsights);
+    const disposeReaction = reaction(() => device.today, reloadInsights, { fireImmediately: true });
+    return () => {
+      removeListener();
+      disposeReaction();
+    };
+  }
+
   clearInsights(): void {
     this.setState({ status: 'loading' });
   }
@@ -85,10 +98,12 @@ export class InsightsStore {
 
   private computeInsights(): Insights {
     const { device, journal, formatContext } = this.root;
+    const days = this.readDays();
     const countRange = createTrailingRange(device.today, PATTERN_DAY_COUNT);
     return {
       patternAnalysis: this.patternAnalysis,
-      weeklyComparisons: compareWeeks(this.readDays(), formatContext),
+      hasRegularCheckIns: hasRegularCheckIns(days),
+      weeklyComparisons: compareWeeks(days, formatContext),
       symptomCounts: countSymptoms(journal.getEntriesInRange(countRange), formatContext),
     };
   }

@@ -23,6 +23,14 @@ export function createDailyEntries(
   );
 }
 
+/** Returns the same severity and fluid amount for each of the `dayCount` days that end yesterday. */
+export function createIdenticalDays(dayCount: number) {
+  return [
+    ...createDailyEntries('symptom', dayCount),
+    ...createDailyEntries('intake', dayCount, () => ({ fluidMl: 2000 })),
+  ];
+}
+
 /** Returns 90 days with unpaced exercise on every fifth, and fatigue 4 points higher 2 days later. */
 export function createDelayedFatigueEntries() {
   const noiseValues = createRandomValues(1, 2);

@@ -2,7 +2,7 @@ import { max, min } from 'd3-array';
 
 import { listComparisons, MIN_PAIRED_DAY_COUNT, type Comparison } from './comparisons';
 import { buildFactors, type Factor, type IntakeTargets } from './factors';
-import { selectPatterns, type Pattern } from './find-patterns';
+import { findPatterns, type Pattern } from './find-patterns';
 import { formatPattern, type FormattedPattern } from './format-pattern';
 import type { JournalDay } from './journal-day';
 import { buildOutcomes, type Outcome } from './outcomes';
@@ -12,31 +12,34 @@ import type { LocalDate } from '../time/local-date';
 
 export const PATTERN_DAY_COUNT = 90;
 
-interface FactorCoverage extends Pick<Factor, 'id' | 'kind' | 'name'> {
+/** How much data a set of comparisons has. */
+export interface Coverage {
+  /** The number of days in the largest comparison. */
+  pairedDayCount: number;
+  /** The least number of further days that would permit a test. 0 if a test was made. */
+  missingDayCount: number;
+}
+
+interface FactorCoverage extends Coverage, Pick<Factor, 'id' | 'kind' | 'name'> {
   hasPattern: boolean;
   /** The outcomes that were tested against this factor and showed no pattern. */
   inconclusiveOutcomeNames: string[];
-  /** The least number of further days that would permit a test. 0 if the factor was tested. */
-  missingDayCount: number;
 }
 
-interface OutcomeCoverage extends Pick<Outcome, 'id' | 'kind' | 'name'> {
-  /** The least number of further days that would permit a test. 0 if the outcome was tested. */
-  missingDayCount: number;
-}
+type OutcomeCoverage = Coverage & Pick<Outcome, 'id' | 'kind' | 'name'>;
 
-export interface PatternAnalysis {
+export interface PatternAnalysis extends Coverage {
   patterns: FormattedPattern[];
   factorCoverages: FactorCoverage[];
   outcomeCoverages: OutcomeCoverage[];
-  /** The number of days in the largest comparison. */
-  pairedDayCount: number;
-  /** The least number of further days that would permit any test. 0 if a test was made. */
-  missingDayCount: number;
 }
 
-function countMissingDays(comparisons: readonly Comparison[]): number {
-  return min(comparisons, ({ missingDayCount }) => missingDayCount) ?? MIN_PAIRED_DAY_COUNT;
+function computeCoverage(comparisons: readonly Comparison[]): Coverage {
+  return {
+    pairedDayCount: max(comparisons, ({ dayIndexes }) => dayIndexes.length) ?? 0,
+    missingDayCount:
+      min(comparisons, ({ missingDayCount }) => missingDayCount) ?? MIN_PAIRED_DAY_COUNT,
+  };
 }
 
 function getSeries<Item extends Series>(seriesList: readonly Item[], id: string): Item {
@@ -46,7 +49,7 @@ function getSeries<Item extends Series>(seriesList: readonly Item[], id: string)
   return series;
 }
 
-function summarizeCoverage(
+function computeFactorCoverage(
   { id, kind, name }: Factor,
   outcomes: readonly Outcome[],
   allComparisons: readonly Comparison[],
@@ -64,7 +67,7 @@ function summarizeCoverage(
       .filter((outcome) => testedComparisons.some(({ outcomeId }) => outcomeId === outcome.id))
       .filter((outcome) => !patterns.some(({ outcomeId }) => outcomeId === outcome.id))
       .map((outcome) => outcome.name),
-    missingDayCount: countMissingDays(comparisons),
+    ...computeCoverage(comparisons),
   };
 }
 
@@ -79,7 +82,7 @@ export function analyzePatterns(
   const outcomes = buildOutcomes(days, context);
   const series = { startDate, factors, outcomes };
   const comparisons = listComparisons(series);
-  const patterns = selectPatterns(series, comparisons);
+  const patterns = findPatterns(series);
   return {
     patterns: patterns.map((pattern) =>
       formatPattern(
@@ -90,15 +93,14 @@ export function analyzePatterns(
       ),
     ),
     factorCoverages: factors.map((factor) =>
-      summarizeCoverage(factor, outcomes, comparisons, patterns),
+      computeFactorCoverage(factor, outcomes, comparisons, patterns),
     ),
     outcomeCoverages: outcomes.map(({ id, kind, name }) => ({
       id,
       kind,
       name,
-      missingDayCount: countMissingDays(comparisons.filter(({ outcomeId }) => outcomeId === id)),
+      ...computeCoverage(comparisons.filter(({ outcomeId }) => outcomeId === id)),
     })),
-    pairedDayCount: max(comparisons, ({ dayIndexes }) => dayIndexes.length) ?? 0,
-    missingDayCount: countMissingDays(comparisons),
+    ...computeCoverage(comparisons),
   };
 }

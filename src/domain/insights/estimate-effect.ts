@@ -2,6 +2,7 @@ import { createWhiteningTransform, estimateAutocorrelation } from './autocorrela
 import type { Comparison } from './comparisons';
 import { fitLeastSquares, type LeastSquaresFit } from './least-squares';
 import type { Series } from './series';
+import { DAYS_PER_WEEK } from '../time/duration';
 import { getWeekday, type LocalDate } from '../time/local-date';
 
 /** Keeps the t statistic of an exact fit from being a ratio of two rounding errors. */
@@ -39,7 +40,7 @@ function computeStandardError(
 function buildCalendarPredictors(dayIndexes: number[], startDate: LocalDate): number[][] {
   const startWeekday = getWeekday(startDate);
   const weekendValues = dayIndexes.map((dayIndex) => {
-    const weekday = (startWeekday + dayIndex) % 7;
+    const weekday = (startWeekday + dayIndex) % DAYS_PER_WEEK;
     return Number(weekday === 0 || weekday === 6);
   });
   const predictors = [dayIndexes.map(() => 1), dayIndexes];

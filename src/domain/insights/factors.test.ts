@@ -39,6 +39,10 @@ test.each([
   expect(getValues('unpacedExercise', [UNPACED_EXERCISE], entries)).toEqual([1, expectedValue]);
 });
 
+test('builds no factor for an event that was never logged', () => {
+  expect(listFactors([{ entries: [NOTE] }])).toEqual([]);
+});
+
 test('does not count a late dose as skipped', () => {
   const skippedDose = createEntryFixture('medication', { doseStatus: 'skipped' });
   const lateDose = createEntryFixture('medication', { doseStatus: 'late' });
@@ -94,7 +98,7 @@ test('excludes the same day for exertion only', () => {
     triggerTags: ['Heat'],
   });
 
-  const factors = listFactors([{ entries: [checkIn], stepCount: 3000 }]);
+  const factors = listFactors([{ entries: [checkIn, UNPACED_EXERCISE], stepCount: 3000 }]);
 
   expect(factors.filter(({ minLagDays }) => minLagDays === 1).map(({ id }) => id)).toEqual([
     'exercise',

@@ -1,4 +1,4 @@
-import { findCheckIn, type JournalDay } from './journal-day';
+import { findCheckIn, hasManualEntry, type JournalDay } from './journal-day';
 import type { FactorSeries } from './series';
 import { splitDays } from './split-days';
 import type { Entry } from '../entries/entry';
@@ -52,12 +52,9 @@ function splitAmounts(
 }
 
 /** A day without the event counts as false only if it has a manual entry; otherwise it is unknown. */
-function hasEvent(
-  { entries }: JournalDay,
-  isEvent: (entry: Entry) => boolean,
-): boolean | undefined {
-  if (entries.some(isEvent)) return true;
-  return entries.some((entry) => entry.source === 'manual') ? false : undefined;
+function hasEvent(day: JournalDay, isEvent: (entry: Entry) => boolean): boolean | undefined {
+  if (day.entries.some(isEvent)) return true;
+  return hasManualEntry(day) ? false : undefined;
 }
 
 function hasUnpacedExercise(day: JournalDay): boolean | undefined {
@@ -167,7 +164,13 @@ function buildTriggerFactors(days: readonly JournalDay[]): Factor[] {
   }));
 }
 
-/** Returns the factors that have a value on at least one of `days`. */
+/** An event such as exercise is 0 by default, so only a 1 shows that the user logs it. */
+function isLogged({ kind, values }: Factor): boolean {
+  const isEvent = kind === 'exercise' || kind === 'skippedDose';
+  return isEvent ? values.includes(1) : values.some((value) => value !== null);
+}
+
+/** Returns the factors that were logged on at least one of `days`. */
 export function buildFactors(
   days: readonly JournalDay[],
   targets: IntakeTargets,
@@ -179,5 +182,5 @@ export function buildFactors(
     buildSleepFactor(days),
     buildSkippedDoseFactor(days),
     ...buildTriggerFactors(days),
-  ].filter(({ values }) => values.some((value) => value !== null));
+  ].filter(isLogged);
 }

@@ -84,11 +84,14 @@ function selectStrongestLags(patterns: readonly Pattern[]): Pattern[] {
   );
 }
 
-/** Tests the comparisons that have enough days, with a Bonferroni correction over all of them. */
-export function selectPatterns(
-  { startDate, outcomes }: JournalSeries,
-  comparisons: readonly Comparison[],
-): Pattern[] {
+/**
+ * Tests the comparisons that have enough days, with a Bonferroni correction over all of them.
+ * Returns at most one lag per factor and outcome, smallest p-value first.
+ * docs/insights-method.md describes the method.
+ */
+export function findPatterns(series: JournalSeries): Pattern[] {
+  const { startDate, outcomes } = series;
+  const comparisons = listComparisons(series);
   const testableComparisons = comparisons.filter(({ missingDayCount }) => missingDayCount === 0);
   const comparisonsByOutcomeId = groupItems(testableComparisons, ({ outcomeId }) => outcomeId);
   const significanceLevel = FAMILY_WISE_ERROR_RATE / testableComparisons.length;
@@ -106,12 +109,4 @@ export function selectPatterns(
   return outcomes
     .flatMap((outcome) => selectStrongestLags(testOutcome(outcome)))
     .sort((left, right) => left.pValue - right.pValue);
-}
-
-/**
- * Returns at most one lag per factor and outcome, smallest p-value first.
- * docs/insights-method.md describes the method.
- */
-export function findPatterns(series: JournalSeries): Pattern[] {
-  return selectPatterns(series, listComparisons(series));
 }

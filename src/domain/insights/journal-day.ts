@@ -10,3 +10,12 @@ export interface JournalDay {
 export function findCheckIn({ entries }: JournalDay): CheckInEntry | undefined {
   return entries.find((entry) => entry.kind === 'dailyCheckIn');
 }
+
+export function hasManualEntry({ entries }: JournalDay): boolean {
+  return entries.some((entry) => entry.source === 'manual');
+}
+
+/** True if check-ins number more than half of the days with a manual entry. */
+export function hasRegularCheckIns(days: readonly JournalDay[]): boolean {
+  return days.filter(findCheckIn).length > days.filter(hasManualEntry).length / 2;
+}

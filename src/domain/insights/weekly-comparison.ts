@@ -9,8 +9,7 @@ import { computeDailyTotals } from '../intake/daily-totals';
 import type { IntakeAmounts } from '../intake/intake-entry';
 import { formatAmountValue, UNITS, type AmountUnit } from '../intake/units';
 import { MAX_SEVERITY } from '../symptoms/severity';
-
-const WEEK_DAY_COUNT = 7;
+import { DAYS_PER_WEEK } from '../time/duration';
 
 export interface WeekSummary {
   /** The mean over the logged days. */
@@ -33,8 +32,8 @@ function summarizeWeeks(
   formatMean: (meanValue: number) => string,
 ): Pick<WeeklyComparison, 'currentWeek' | 'previousWeek'> {
   const [previousWeek, currentWeek] = [
-    values.slice(0, -WEEK_DAY_COUNT),
-    values.slice(-WEEK_DAY_COUNT),
+    values.slice(0, -DAYS_PER_WEEK),
+    values.slice(-DAYS_PER_WEEK),
   ].map((weekValues) => {
     const meanValue = mean(weekValues);
     if (meanValue === undefined) return undefined;
@@ -52,7 +51,7 @@ export function compareWeeks(
   context: FormatContext,
 ): WeeklyComparison[] {
   const { locale, fluidUnit, saltUnit } = context;
-  const days = allDays.slice(-2 * WEEK_DAY_COUNT);
+  const days = allDays.slice(-2 * DAYS_PER_WEEK);
 
   function compareIntake(quantity: keyof IntakeAmounts, unit: AmountUnit): WeeklyComparison {
     const amounts = days.map((day) => computeDailyTotals(day.entries)[quantity] ?? null);

@@ -5,7 +5,7 @@ import { InsightsLoader } from './insights-loader';
 import { SERIES_APPEARANCES } from './series-appearances';
 import type { PatternAnalysis } from '../../domain/insights/analyze-patterns';
 import { MIN_NON_MODAL_DAY_COUNT, MIN_PAIRED_DAY_COUNT } from '../../domain/insights/comparisons';
-import { formatMissingDays, formatNameList } from '../../domain/insights/format-coverage';
+import { formatNameList, formatUntestedReason } from '../../domain/insights/format-coverage';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Footnote } from '../../ui/footnote';
@@ -51,7 +51,7 @@ function CoverageList({ analysis }: { analysis: PatternAnalysis }): ReactNode {
     }));
   const untestedRows = [...analysis.outcomeCoverages, ...analysis.factorCoverages]
     .filter(({ missingDayCount }) => missingDayCount > 0)
-    .map((coverage) => ({ ...coverage, subtitle: formatMissingDays(coverage.missingDayCount) }));
+    .map((coverage) => ({ ...coverage, subtitle: formatUntestedReason(coverage) }));
   if (inconclusiveRows.length + untestedRows.length === 0) {
     return (
       <Card>
@@ -72,7 +72,7 @@ function CoverageList({ analysis }: { analysis: PatternAnalysis }): ReactNode {
       />
       <CoverageSection
         title="Not compared yet"
-        footnote={`Each needs ${MIN_PAIRED_DAY_COUNT} logged days, with ${MIN_NON_MODAL_DAY_COUNT} that differ from the usual, such as days with a crash or a trigger.`}
+        footnote={`A comparison takes ${MIN_PAIRED_DAY_COUNT} logged days, including ${MIN_NON_MODAL_DAY_COUNT} that differ from the usual.`}
         rows={untestedRows}
       />
     </>

@@ -17,15 +17,8 @@ interface InsightsLoaderProps {
 export const InsightsLoader = observer(function InsightsLoader({
   children: renderInsights,
 }: InsightsLoaderProps): ReactNode {
-  const { insights, journal } = useStores();
-  const loadInsights = useCallback(() => void insights.loadInsights(), [insights]);
-  useFocusEffect(
-    useCallback(() => {
-      loadInsights();
-      // The entry sheet can edit a listed day while this screen keeps the focus.
-      return journal.addChangeListener(loadInsights);
-    }, [journal, loadInsights]),
-  );
+  const { insights } = useStores();
+  useFocusEffect(useCallback(() => insights.watchInsights(), [insights]));
 
   switch (insights.state.status) {
     case 'loading':
@@ -42,7 +35,7 @@ export const InsightsLoader = observer(function InsightsLoader({
             tone="salt"
             title="Insights couldn’t be loaded"
             message="Nothing in your journal has changed."
-            action={{ title: 'Try again', onPress: loadInsights }}
+            action={{ title: 'Try again', onPress: () => void insights.loadInsights() }}
           />
         </Card>
       );

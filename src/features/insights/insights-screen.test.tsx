@@ -4,10 +4,12 @@ import { createEntryFixture } from '../../../tests/support/entry-fixtures';
 import {
   createDailyEntries,
   createDelayedFatigueEntries,
+  createIdenticalDays,
   createRandomValues,
 } from '../../../tests/support/insights-fixtures';
 import { renderApp } from '../../../tests/support/render-app';
 import { pressButton, selectRadio } from '../../../tests/support/user-actions';
+import { MS_PER_DAY } from '../../domain/time/duration';
 
 const PATTERN_SENTENCE = 'Fatigue was higher 2 days after unpaced exercise';
 
@@ -47,12 +49,18 @@ describe('opening Insights from Trends', () => {
 describe('a pattern card', () => {
   beforeEach(() => renderInsights(createDelayedFatigueEntries()));
 
-  test('has a sentence, both groups and an interval', () => {
+  test('has a sentence', () => {
     expect(screen.getByRole('heading', { name: PATTERN_SENTENCE })).toBeOnTheScreen();
+  });
+
+  test('has the mean and day count of both groups', () => {
     expect(
       screen.getByLabelText(/^After unpaced exercise, 18 days, \d\.\d of 10$/),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Other days, 70 days, \d\.\d of 10$/)).toBeOnTheScreen();
+  });
+
+  test('has an interval', () => {
     expect(screen.getByText(/^Likely 3\.\d to 4\.\d points higher$/)).toBeOnTheScreen();
   });
 
@@ -102,15 +110,49 @@ test('lists an outcome with too few days as not compared', async () => {
 });
 
 test('says how many more days are needed', async () => {
-  await renderInsights(createDailyEntries('symptom', 12));
+  await renderInsights(createIdenticalDays(12));
 
   expect(screen.getByText('At least 18 more days needed')).toBeOnTheScreen();
 });
 
+test('counts a day that ends while the screen is open', async () => {
+  const app = await renderInsights([createEntryFixture('dailyCheckIn', { sleepQuality: 1 })]);
+
+  await app.resumeApp(MS_PER_DAY);
+
+  expect(screen.getByText('1 of 30 days so far')).toBeOnTheScreen();
+});
+
 test('explains that identical days cannot be compared', async () => {
-  await renderInsights(createDailyEntries('symptom', 40));
+  await renderInsights(createIdenticalDays(40));
 
   expect(screen.getByText(/^Your days are too alike/)).toBeOnTheScreen();
+});
+
+describe('a journal of symptom entries only', () => {
+  beforeEach(() => renderInsights(createDailyEntries('symptom', 40)));
+
+  test('states that a factor is missing', () => {
+    expect(screen.getByRole('heading', { name: 'Nothing to compare with yet' })).toBeOnTheScreen();
+  });
+
+  test('links to the check-in', async () => {
+    await pressButton(/^Open the daily check-in/);
+
+    expect(screen.getByRole('heading', { name: 'Daily check-in' })).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  [5, 1],
+  [6, 0],
+])('with check-ins on %i of 10 days, shows %i check-in links', async (dayCount, expectedCount) => {
+  await renderInsights([
+    ...createIdenticalDays(10),
+    ...createDailyEntries('dailyCheckIn', dayCount),
+  ]);
+
+  expect(screen.queryAllByText('Open the daily check-in')).toHaveLength(expectedCount);
 });
 
 test('shows "No clear pattern yet" for unrelated series', async () => {

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactNode } from 'react';
 
-import { FirstEntryCard } from './first-entry-card';
+import { CheckInPrompt } from './check-in-prompt';
 import { InsightsLoader } from './insights-loader';
 import { PatternList } from './pattern-list';
 import { TimeOfDaySection } from './time-of-day-section';
@@ -35,12 +35,10 @@ export function InsightsScreen(): ReactNode {
       <CorruptDataBanner />
       <SectionHeader title="Patterns in your journal" caption={`Last ${PATTERN_DAY_COUNT} days`} />
       <InsightsLoader>
-        {({ patternAnalysis, weeklyComparisons, symptomCounts }) => (
+        {({ patternAnalysis, hasRegularCheckIns, weeklyComparisons, symptomCounts }) => (
           <>
             <PatternList analysis={patternAnalysis} />
-            {weeklyComparisons.length === 0 && patternAnalysis.pairedDayCount === 0 && (
-              <FirstEntryCard />
-            )}
+            {!hasRegularCheckIns && <CheckInPrompt />}
             <WeeklySection comparisons={weeklyComparisons} />
             <TriggerSection symptomCounts={symptomCounts} />
             <TimeOfDaySection symptomCounts={symptomCounts} />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { PatternAnalysis } from '../../domain/insights/analyze-patterns';
 import { MIN_PAIRED_DAY_COUNT } from '../../domain/insights/comparisons';
-import { formatMissingDays, formatMissingDaysReason } from '../../domain/insights/format-coverage';
+import { formatUnmetRequirement } from '../../domain/insights/format-coverage';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { ProgressBar } from '../../ui/progress-bar';
@@ -14,11 +14,7 @@ export function TooFewDaysCard({ analysis }: { analysis: PatternAnalysis }): Rea
   const requiredDayCount = pairedDayCount + missingDayCount;
   return (
     <Card>
-      <EmptyState
-        icon={CalendarDays}
-        title={formatMissingDays(missingDayCount)}
-        message={formatMissingDaysReason(analysis)}
-      />
+      <EmptyState icon={CalendarDays} {...formatUnmetRequirement(analysis)} />
       {pairedDayCount < MIN_PAIRED_DAY_COUNT && (
         <>
           <ProgressBar

@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { formatSpokenMean, MeanText } from './mean-text';
 import type { WeeklyComparison, WeekSummary } from '../../domain/insights/weekly-comparison';
 import { formatCount } from '../../domain/locale/format-number';
+import { Card } from '../../ui/card';
 import { Footnote } from '../../ui/footnote';
 import { ListCard } from '../../ui/list-card';
 import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { useIsStackedLayout } from '../../ui/use-is-stacked-layout';
+
+const SECTION_TITLE = 'This week and last';
 
 const WEEK_COLUMNS = [
   { field: 'previousWeek', title: 'Last week', color: 'textSecondary' },
@@ -65,10 +68,21 @@ export function WeeklySection({
   comparisons: readonly WeeklyComparison[];
 }): ReactNode {
   const isStacked = useIsStackedLayout();
-  if (comparisons.length === 0) return null;
+  if (comparisons.length === 0) {
+    return (
+      <>
+        <SectionHeader title={SECTION_TITLE} />
+        <Card>
+          <Text variant="secondary" color="textSecondary">
+            Your week appears here the day after you log a symptom, fluid or salt.
+          </Text>
+        </Card>
+      </>
+    );
+  }
   return (
     <>
-      <SectionHeader title="This week and last" caption="Daily averages" />
+      <SectionHeader title={SECTION_TITLE} caption="Daily averages" />
       <ListCard>
         {!isStacked && (
           <View aria-hidden style={[styles.row, styles.tableRow]}>
@@ -86,7 +100,7 @@ export function WeeklySection({
           <WeeklyRow key={comparison.id} comparison={comparison} />
         ))}
       </ListCard>
-      <Footnote text="This week is the 7 days up to yesterday. Symptoms use each day’s highest rating." />
+      <Footnote text="This week is the 7 days up to yesterday. Symptoms use each logged day’s highest rating." />
     </>
   );
 }

@@ -5,14 +5,14 @@ import { useEntryNavigation } from '../../components/use-entry-navigation';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 
-export function FirstEntryCard(): ReactNode {
+export function CheckInPrompt(): ReactNode {
   const { openNewEntry } = useEntryNavigation();
   return (
     <ListCard>
       <ListRow
         {...KIND_APPEARANCES.dailyCheckIn}
-        title="Open today’s check-in"
-        subtitle="Your week appears here the day after you first log a symptom, fluid or salt."
+        title="Open the daily check-in"
+        subtitle="A symptom counts only on days you rate it. A check-in adds the days without it."
         onPress={() => openNewEntry('dailyCheckIn')}
       />
     </ListCard>
