@@ -19,6 +19,15 @@ async function fillScheduleOverLimit(app) {
   }
 }
 
+function resumeWithoutNotifications(app, resumeTime) {
+  return app.page.evaluate((timestamp) => {
+    const { clock, lifecycle, notifications } = window.preview.services;
+    notifications.setPermission('blocked');
+    clock.setTime(timestamp);
+    lifecycle.returnToForeground();
+  }, resumeTime);
+}
+
 defineScreenState('reminders', createLaunchOptions('/reminders'));
 defineScreenState('reminders-empty', createLaunchOptions('/reminders', {}, 0));
 defineScreenState(
@@ -76,13 +85,7 @@ defineScreenState('dose-due', createLaunchOptions('/'));
 defineScreenState(
   'dose-due-many',
   { ...createLaunchOptions('/'), startTime: '2027-01-09T06:00:00-08:00' },
-  (app) =>
-    app.page.evaluate(() => {
-      const { clock, lifecycle, notifications } = window.preview.services;
-      notifications.setPermission('blocked');
-      clock.setTime('2027-01-09T07:45:00-08:00');
-      lifecycle.returnToForeground();
-    }),
+  (app) => resumeWithoutNotifications(app, '2027-01-09T07:45:00-08:00'),
 );
 defineScreenState('dose-logged', createLaunchOptions('/'), (app) => app.pressButton(/^Taken, /));
 defineScreenState('dose-form-due', createLaunchOptions('/'), (app) =>
@@ -92,6 +95,12 @@ defineScreenState('dose-form-logged', createLaunchOptions('/'), async (app) => {
   await app.pressButton('Medication');
   await app.selectRadio(/^Fludrocortisone/);
   await app.pressButton('Save');
+});
+
+defineScreenState('dose-form-after-midnight', createLaunchOptions('/'), async (app) => {
+  await resumeWithoutNotifications(app, '2027-01-10T00:20:00-08:00');
+  await app.pressButton('Medication');
+  await app.selectRadio(/^Midodrine/);
 });
 
 defineScreenState('notification-banner', createLaunchOptions('/'), async (app) => {

@@ -2,18 +2,13 @@ import { createEntryFixture, MIDODRINE, TODAY } from '../../tests/support/entry-
 import {
   createMedicationReminder,
   createStoresWithReminders,
+  submitMedicationForm,
 } from '../../tests/support/reminder-fixtures';
 import { createRandomId } from '../domain/ids';
 import { deriveDoseEntryId } from '../domain/reminders/scheduled-dose';
 
 const REMINDER = createMedicationReminder({ times: ['05:00', '09:00'] });
-const DOSE = { reminder: REMINDER, medicationId: MIDODRINE.id, date: TODAY, time: '09:00' };
-const DRAFT = {
-  kind: 'medication',
-  medicationId: MIDODRINE.id,
-  dose: '2.5 mg',
-  doseStatus: 'taken',
-};
+const DOSE = { medicationId: MIDODRINE.id, date: TODAY, time: '09:00' };
 
 let stores;
 let services;
@@ -28,15 +23,19 @@ function listUnloggedTimes() {
 
 function logAndEditDose(changes) {
   stores.doses.logDose(DOSE, 'take');
-  services.clock.advanceTime(1000);
-  stores.entryActions.updateEntry(stores.journal.getEntries(TODAY)[0], { ...DRAFT, ...changes });
+  submitMedicationForm(stores, changes, stores.journal.getEntries(TODAY)[0]);
 }
 
 test('logs the usual amount at the current time', () => {
   stores.doses.logDose(DOSE, 'take');
 
   expect(stores.journal.getEntries(TODAY)).toMatchObject([
-    { ...DRAFT, occurredAt: '2027-01-09T09:41:00-08:00' },
+    {
+      medicationId: MIDODRINE.id,
+      dose: '2.5 mg',
+      doseStatus: 'taken',
+      occurredAt: '2027-01-09T09:41:00-08:00',
+    },
   ]);
 });
 
@@ -83,13 +82,13 @@ test('shows an error if the write fails', () => {
 });
 
 test('gives a form entry the id of the due dose', () => {
-  stores.doses.addMedicationEntry(DRAFT);
+  submitMedicationForm(stores);
 
   expect(stores.journal.getEntries(TODAY)).toMatchObject([{ id: deriveDoseEntryId(DOSE) }]);
 });
 
 test('keeps the current dose due after an entry that is backdated to an earlier dose', () => {
-  stores.doses.addMedicationEntry({ ...DRAFT, occurredAt: '2027-01-09T05:10:00-08:00' });
+  submitMedicationForm(stores, { occurredAt: '2027-01-09T05:10:00-08:00' });
 
   expect(listUnloggedTimes()).toEqual(['09:00']);
 });
@@ -97,12 +96,12 @@ test('keeps the current dose due after an entry that is backdated to an earlier 
 test('saves an extra dose beside the scheduled one', () => {
   stores.doses.logDose(DOSE, 'take');
 
-  stores.doses.addMedicationEntry(DRAFT);
+  submitMedicationForm(stores, { doseOptionKey: 'extra' });
 
   expect(stores.journal.getEntries(TODAY)).toHaveLength(2);
 });
 
-test('keeps the current dose due after Taken on the notification of an earlier dose', () => {
+test('keeps the current dose due after an earlier dose is logged', () => {
   stores.doses.logDose({ ...DOSE, time: '05:00' }, 'take');
 
   expect(listUnloggedTimes()).toEqual(['09:00']);
@@ -151,6 +150,15 @@ describe.each([
     const entries = stores.journal.getEntriesInRange({ startDate: '2027-01-05', endDate: TODAY });
     expect(new Set(entries.map((entry) => entry.id)).size).toBe(2);
   });
+});
+
+test.each([
+  ['2027-01-08T23:00:00-08:00', true],
+  ['2027-01-08T09:00:00-08:00', false],
+])('reports a dose taken at %s as recent: %s', (occurredAt, isRecent) => {
+  stores.journal.saveEntry(createEntryFixture('medication', { occurredAt }));
+
+  expect(stores.doses.findRecentTakenEntry(MIDODRINE.id) !== undefined).toBe(isRecent);
 });
 
 test('ignores a skipped dose as the last one taken', () => {

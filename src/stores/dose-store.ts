@@ -3,18 +3,30 @@ import { computed, makeObservable } from 'mobx';
 import type { EntryDraft } from './entry-actions-store';
 import type { RootStore } from './root-store';
 import { getEarliestEntryDate } from '../domain/entries/entry-time';
+import { createRandomId } from '../domain/ids';
 import { formatTimestamp } from '../domain/locale/format-date';
 import { LAST_TAKEN_DAY_LIMIT } from '../domain/medications/format-last-taken';
 import { DOSE_STATUS_LABELS, type MedicationEntry } from '../domain/medications/medication-entry';
-import type { DoseRules } from '../domain/medications/medication-form';
+import type { ScheduleFields } from '../domain/medications/medication-form';
+import {
+  computeDoseChoice,
+  getDoseOptionKey,
+  type DoseChoice,
+  type DoseOption,
+} from '../domain/reminders/dose-choice';
+import {
+  createDoseReference,
+  findDoseEntry,
+  type DoseWithEntry,
+} from '../domain/reminders/dose-entry';
 import { getRequestIdentifier } from '../domain/reminders/reminder-requests';
 import {
   deriveDoseEntryId,
-  findDoseEntry,
   getDefaultDoseStatus,
   listDosesDueAt,
   type ScheduledDose,
 } from '../domain/reminders/scheduled-dose';
+import { MS_PER_HOUR } from '../domain/time/duration';
 import { addDays, getWeekday } from '../domain/time/local-date';
 import {
   combineDateAndTime,
@@ -22,15 +34,23 @@ import {
   type ZonedTimestamp,
 } from '../domain/time/zoned-timestamp';
 
+// Shorter than a day, so that a once-daily dose does not show the previous day's.
+const RECENT_DOSE_PERIOD_MS = 18 * MS_PER_HOUR;
+const RECENT_DOSE_DAY_LIMIT = 2;
+
 type MedicationDraft = Extract<EntryDraft, { kind: 'medication' }>;
 
-export interface DueDose extends ScheduledDose {
-  /** Undefined until the dose is logged. */
-  entry: MedicationEntry | undefined;
+interface DoseQuery {
+  medicationId?: string;
+  /** Undefined means now. */
+  occurredAt?: ZonedTimestamp;
+  doseOptionKey?: string;
 }
 
-export interface DoseContext extends DoseRules {
-  dueDose: DueDose | undefined;
+export interface DoseSelection extends DoseChoice {
+  selectedOption?: DoseOption;
+  /** Undefined while the user has yet to select one of `options`. */
+  scheduleFields?: ScheduleFields;
 }
 
 /** Connects medication entries to scheduled doses, so that each dose is logged once. */
@@ -52,10 +72,9 @@ export class DoseStore {
   }
 
   /** The doses that are due in the current minute, logged or not, earliest first. */
-  get dueDoses(): DueDose[] {
-    const { device, reminders } = this.root;
-    const now = toZonedTimestamp(device.lastTickMs, device.timeZone);
-    return listDosesDueAt(reminders.value, now).map((dose) => this.attachEntry(dose));
+  get dueDoses(): DoseWithEntry[] {
+    const doses = listDosesDueAt(this.root.reminders.value, this.getTickTimestamp());
+    return doses.map((dose) => ({ ...dose, entry: this.findEntry(dose) }));
   }
 
   /** By medication id. */
@@ -68,55 +87,64 @@ export class DoseStore {
     );
   }
 
-  findLastTakenEntry(medicationId: string, dayLimit: number): MedicationEntry | undefined {
-    return this.root.recentEntries.findLatestEntry(
-      'medication',
-      (entry) => entry.medicationId === medicationId && entry.doseStatus !== 'skipped',
-      dayLimit,
-    );
+  /** Returns the last dose taken within 18 hours, also across midnight or a time-zone change. */
+  findRecentTakenEntry(medicationId: string): MedicationEntry | undefined {
+    const entry = this.findLastTakenEntry(medicationId, RECENT_DOSE_DAY_LIMIT);
+    const startMs = this.root.device.lastTickMs - RECENT_DOSE_PERIOD_MS;
+    return entry && Date.parse(entry.occurredAt) >= startMs ? entry : undefined;
   }
 
-  /** Finds the medication's dose that is due at `occurredAt`, preferring one not yet logged. */
-  getDoseContext(
-    medicationId: string | undefined,
-    occurredAt: ZonedTimestamp = this.root.device.getZonedNow(),
-  ): DoseContext {
-    const { device, reminders } = this.root;
-    const medicationReminders = medicationId ? reminders.listMedicationReminders(medicationId) : [];
-    const doses = listDosesDueAt(medicationReminders, occurredAt).map((dose) =>
-      this.attachEntry(dose),
-    );
-    const dueDose = doses.find((dose) => !dose.entry);
-    if (!dueDose) {
-      return { dueDose: doses.at(-1), defaultStatus: 'taken', isDoseLogged: doses.length > 0 };
-    }
-    const defaultStatus = getDefaultDoseStatus(dueDose, occurredAt, device.timeZone);
-    return { dueDose, defaultStatus, isDoseLogged: false };
+  /** Resolves the medication form's values. `editedEntry` is absent for a new entry. */
+  getDoseSelection(
+    { medicationId, occurredAt = this.getTickTimestamp(), doseOptionKey }: DoseQuery,
+    editedEntry?: MedicationEntry,
+  ): DoseSelection {
+    const { reminders } = this.root;
+    const choice = computeDoseChoice({
+      medicationReminders: medicationId ? reminders.listMedicationReminders(medicationId) : [],
+      occurredAt,
+      findEntry: (dose) => this.findEntry(dose),
+      storedEntry: editedEntry?.medicationId === medicationId ? editedEntry : undefined,
+    });
+    if (choice.options.length === 0) return { ...choice, scheduleFields: { doseStatus: 'taken' } };
+
+    const selectedOption =
+      choice.options.find((option) => getDoseOptionKey(option) === doseOptionKey) ??
+      choice.defaultOption;
+    const scheduleFields = selectedOption && this.createScheduleFields(selectedOption, occurredAt);
+    return { ...choice, selectedOption, scheduleFields };
   }
 
-  /** Saves `draft` as the dose that is due at its time, or else as an unscheduled dose. May throw. */
+  /** Saves `draft` and dismisses the notifications of its dose. Throws if the write fails. */
   addMedicationEntry(draft: MedicationDraft): void {
-    const { dueDose } = this.getDoseContext(draft.medicationId, draft.occurredAt);
-    if (dueDose && !dueDose.entry) this.addDoseEntry(dueDose, draft);
-    else this.root.entryActions.addEntry(draft);
+    const { entryActions } = this.root;
+    const { medicationId, scheduledDose } = draft;
+    if (!scheduledDose) return entryActions.addEntry(draft);
+
+    const dose = { medicationId, date: scheduledDose.date, time: scheduledDose.time };
+    entryActions.addEntry({ ...draft, id: this.createEntryId(dose) });
+    this.dismissNotifications(dose);
   }
 
   /** Logs `dose` with the usual amount, unless it is logged already. Shows the outcome in a toast. */
   logDose(dose: ScheduledDose, action: 'take' | 'skip'): void {
     const { device, feedback, medications } = this.root;
-    const { entry } = this.attachEntry(dose);
+    const entry = this.findEntry(dose);
     if (entry) return feedback.showSuccess(`Already logged: ${this.formatOutcome(entry)}`);
 
-    const now = device.getZonedNow();
-    const isPastDaySkip = action === 'skip' && dose.date < device.today;
+    const occurredAt =
+      action === 'skip' && dose.date < device.today
+        ? combineDateAndTime(dose.date, dose.time, device.timeZone)
+        : device.getZonedNow();
+    const { scheduledDose, doseStatus } = this.createScheduleFields(dose, occurredAt);
     feedback.attemptWrite(() =>
-      this.addDoseEntry(dose, {
+      this.addMedicationEntry({
         kind: 'medication',
         medicationId: dose.medicationId,
         dose: medications.findItem(dose.medicationId)?.dose ?? '',
-        doseStatus:
-          action === 'skip' ? 'skipped' : getDefaultDoseStatus(dose, now, device.timeZone),
-        occurredAt: isPastDaySkip ? combineDateAndTime(dose.date, dose.time, device.timeZone) : now,
+        doseStatus: action === 'skip' ? 'skipped' : doseStatus,
+        scheduledDose,
+        occurredAt,
       }),
     );
   }
@@ -127,28 +155,56 @@ export class DoseStore {
     return `${DOSE_STATUS_LABELS[doseStatus]}, ${formatTimestamp(occurredAt, today, locale)}`;
   }
 
-  private attachEntry(dose: ScheduledDose): DueDose {
-    const { device, journal, reminders } = this.root;
-    // A dose can be logged before midnight of the previous day, or later from its notification.
-    const dates = new Set([addDays(dose.date, -1), dose.date, addDays(dose.date, 1), device.today]);
-    const entries = [...dates].flatMap((date) => journal.getEntries(date));
-    const medicationReminders = reminders.listMedicationReminders(dose.medicationId);
-    return { ...dose, entry: findDoseEntry(dose, entries, medicationReminders) };
+  /** Observable, unlike `getZonedNow`. */
+  private getTickTimestamp(): ZonedTimestamp {
+    const { lastTickMs, timeZone } = this.root.device;
+    return toZonedTimestamp(lastTickMs, timeZone);
   }
 
-  private addDoseEntry(dose: ScheduledDose, draft: MedicationDraft): void {
-    const { device, journal, entryActions, reminderScheduler } = this.root;
-    const id = deriveDoseEntryId(dose);
-    // An entry keeps its id when it is edited to another medication or an earlier time.
-    const startDate = getEarliestEntryDate(addDays(dose.date, -1));
-    const isIdInUse = journal
-      .getEntriesInRange({ startDate, endDate: addDays(device.today, 1) })
-      .some((entry) => entry.id === id);
-    entryActions.addEntry(isIdInUse ? draft : { ...draft, id });
-
-    if (dose.date !== device.today) return;
-    reminderScheduler.dismissNotification(
-      getRequestIdentifier(dose.reminder, getWeekday(dose.date), dose.time),
+  private findLastTakenEntry(medicationId: string, dayLimit: number): MedicationEntry | undefined {
+    return this.root.recentEntries.findLatestEntry(
+      'medication',
+      (entry) => entry.medicationId === medicationId && entry.doseStatus !== 'skipped',
+      dayLimit,
     );
+  }
+
+  private findEntry(dose: ScheduledDose): MedicationEntry | undefined {
+    const { journal, reminders } = this.root;
+    // A dose can be taken early on the previous day or late on the next one.
+    const entries = [addDays(dose.date, -1), dose.date, addDays(dose.date, 1)].flatMap((date) =>
+      journal.getEntries(date),
+    );
+    return findDoseEntry(dose, entries, reminders.listMedicationReminders(dose.medicationId));
+  }
+
+  /** The derived id can be in use, because an entry keeps it when it is edited to another dose. */
+  private createEntryId(dose: ScheduledDose): string {
+    const { device, journal } = this.root;
+    const derivedId = deriveDoseEntryId(dose);
+    const startDate = getEarliestEntryDate(addDays(dose.date, -1));
+    const isInUse = journal
+      .getEntriesInRange({ startDate, endDate: addDays(device.today, 1) })
+      .some((entry) => entry.id === derivedId);
+    return isInUse ? createRandomId() : derivedId;
+  }
+
+  private dismissNotifications({ medicationId, date, time }: ScheduledDose): void {
+    const { device, reminders, reminderScheduler } = this.root;
+    // A daily request has one identifier, so another day's dose would dismiss today's notification.
+    if (date !== device.today) return;
+    for (const reminder of reminders.listMedicationReminders(medicationId)) {
+      reminderScheduler.dismissNotification(getRequestIdentifier(reminder, getWeekday(date), time));
+    }
+  }
+
+  private createScheduleFields(option: DoseOption, occurredAt: ZonedTimestamp): ScheduleFields {
+    if (option === 'extra') return { doseStatus: 'taken', isExtraDose: true };
+    const { device, reminders } = this.root;
+    const medicationReminders = reminders.listMedicationReminders(option.medicationId);
+    return {
+      doseStatus: getDefaultDoseStatus(option, occurredAt, device.timeZone),
+      scheduledDose: createDoseReference(option, medicationReminders),
+    };
   }
 }

@@ -1,6 +1,10 @@
 import { PersistedValue } from './persisted-value';
 import type { RootStore } from './root-store';
-import { getReminderMedicationId, type Reminder } from '../domain/reminders/reminder';
+import {
+  filterMedicationReminders,
+  getReminderMedicationId,
+  type Reminder,
+} from '../domain/reminders/reminder';
 import {
   disableRemindersOverLimit,
   validateRequestLimit,
@@ -84,11 +88,8 @@ export class ReminderStore extends PersistedValue<readonly Reminder[]> {
     return affectedReminders.length;
   }
 
-  /** Returns the enabled reminders that name the medication. */
   listMedicationReminders(medicationId: string): Reminder[] {
-    return this.value.filter(
-      (reminder) => reminder.isEnabled && getReminderMedicationId(reminder) === medicationId,
-    );
+    return filterMedicationReminders(this.value, medicationId);
   }
 
   private listOtherReminders(excludedId: string): Reminder[] {

@@ -2,6 +2,11 @@ import { createTestStores } from './create-test-stores';
 import { MIDODRINE } from './entry-fixtures';
 import type { FakeServices } from '../../dev/fakes/create-fake-services';
 import { createRandomId } from '../../src/domain/ids';
+import type { MedicationEntry } from '../../src/domain/medications/medication-entry';
+import {
+  createMedicationFormValues,
+  parseMedicationForm,
+} from '../../src/domain/medications/medication-form';
 import type { Reminder } from '../../src/domain/reminders/reminder';
 import { EPOCH_TIMESTAMP } from '../../src/domain/time/zoned-timestamp';
 import type { RootStore } from '../../src/stores/root-store';
@@ -42,6 +47,21 @@ export function arrangeReminders(stores: RootStore, services: FakeServices, remi
   services.notifications.setPermission('granted');
   stores.medications.saveItem(MIDODRINE);
   stores.reminders.setValue(reminders);
+}
+
+/** Saves as the medication form does, with MIDODRINE selected. Throws for invalid values. */
+export function submitMedicationForm(stores: RootStore, changes = {}, entry?: MedicationEntry) {
+  const values = {
+    ...createMedicationFormValues(entry ?? { medicationId: MIDODRINE.id }),
+    occurredAt: entry?.occurredAt,
+    ...changes,
+  };
+  const { scheduleFields } = stores.doses.getDoseSelection(values, entry);
+  const result = parseMedicationForm(values, scheduleFields);
+  if (!result.isValid) throw new Error(`Invalid form values: ${JSON.stringify(result.errors)}`);
+  const draft = { ...result.output, occurredAt: values.occurredAt };
+  if (entry) stores.entryActions.updateEntry(entry, draft);
+  else stores.doses.addMedicationEntry(draft);
 }
 
 export async function createStoresWithReminders(reminders: Reminder[]) {

@@ -1,10 +1,10 @@
 import { createMedicationFormValues, parseMedicationForm } from './medication-form';
 import { MIDODRINE } from '../../../tests/support/entry-fixtures';
 
-function parseValues(overrides, rules = {}) {
+function parseValues(overrides, scheduleFields = { doseStatus: 'taken' }) {
   return parseMedicationForm(
     { ...createMedicationFormValues({ medicationId: MIDODRINE.id }), ...overrides },
-    { defaultStatus: 'taken', isDoseLogged: false, ...rules },
+    scheduleFields,
   );
 }
 
@@ -23,11 +23,11 @@ test.each([
 });
 
 test('uses the default status if none is selected', () => {
-  expect(parseValues({}, { defaultStatus: 'late' }).output.doseStatus).toBe('late');
+  expect(parseValues({}, { doseStatus: 'late' }).output.doseStatus).toBe('late');
 });
 
 test('prefers the selected status to the default', () => {
-  expect(parseValues({ doseStatus: 'taken' }, { defaultStatus: 'late' }).output.doseStatus).toBe(
+  expect(parseValues({ doseStatus: 'taken' }, { doseStatus: 'late' }).output.doseStatus).toBe(
     'taken',
   );
 });

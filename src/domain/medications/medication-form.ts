@@ -7,47 +7,42 @@ import { validateTextLength } from '../forms/text-field';
 export interface MedicationFormValues {
   medicationId?: string;
   /** Undefined until the user selects one, so that the default follows the medication and time. */
+  doseOptionKey?: string;
+  /** Undefined until the user selects one, as `doseOptionKey` is. */
   doseStatus?: DoseStatus;
   dose: string;
-  /** Confirms a further entry while the due dose is already logged. */
-  isExtraDose: boolean;
 }
 
-/** What the medication's schedule implies for an entry at the selected time. */
-export interface DoseRules {
-  defaultStatus: DoseStatus;
-  isDoseLogged: boolean;
-}
+/** The fields that the medication's schedule determines. The user can override `doseStatus`. */
+export type ScheduleFields = Pick<MedicationEntry, 'scheduledDose' | 'isExtraDose' | 'doseStatus'>;
 
 export function createMedicationFormValues(entry: Partial<MedicationEntry>): MedicationFormValues {
-  return {
-    medicationId: entry.medicationId,
-    doseStatus: entry.doseStatus,
-    dose: entry.dose ?? '',
-    isExtraDose: false,
-  };
+  return { medicationId: entry.medicationId, doseStatus: entry.doseStatus, dose: entry.dose ?? '' };
 }
 
+/** `scheduleFields` is undefined while the user has yet to select a dose option. */
 export function parseMedicationForm(
-  { medicationId, doseStatus, dose, isExtraDose }: MedicationFormValues,
-  { defaultStatus, isDoseLogged }: DoseRules,
+  { medicationId, doseStatus, dose }: MedicationFormValues,
+  scheduleFields: ScheduleFields | undefined,
 ): FormResult<MedicationFormValues, EntryFields<MedicationEntry>> {
   const errors = {
     medicationId: medicationId === undefined ? 'Choose a medication.' : undefined,
-    isExtraDose:
-      isDoseLogged && !isExtraDose
-        ? 'This dose is already logged. To add another, choose “This is an extra dose”.'
-        : undefined,
+    doseOptionKey: scheduleFields ? undefined : 'Choose which dose this is.',
     dose: validateTextLength(dose, 'A dose', MAX_DOSE_LENGTH),
   };
-  if (medicationId === undefined || hasErrors(errors)) return { isValid: false, errors };
+  if (medicationId === undefined || !scheduleFields || hasErrors(errors)) {
+    return { isValid: false, errors };
+  }
   return {
     isValid: true,
     output: {
       kind: 'medication',
       medicationId,
-      doseStatus: doseStatus ?? defaultStatus,
       dose: dose.trim(),
+      doseStatus: doseStatus ?? scheduleFields.doseStatus,
+      // Present even if undefined, so that an edit clears the stored values.
+      scheduledDose: scheduleFields.scheduledDose,
+      isExtraDose: scheduleFields.isExtraDose,
     },
   };
 }

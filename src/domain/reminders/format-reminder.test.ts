@@ -1,4 +1,4 @@
-import { formatNextOccurrence, formatSchedule } from './format-reminder';
+import { formatDoseTime, formatNextOccurrence, formatSchedule } from './format-reminder';
 import { ALL_WEEKDAYS } from './reminder';
 import { UK_LOCALE } from '../../../dev/fakes/fake-locale-service';
 
@@ -20,4 +20,15 @@ test.each([
   const text = formatNextOccurrence({ times, weekdays }, Date.now(), 'America/Los_Angeles', locale);
 
   expect(text).toBe(expectedText);
+});
+
+test.each([
+  ['2027-01-09', '21:00'],
+  ['2027-01-08', '21:00 yesterday'],
+  ['2027-01-10', '21:00 tomorrow'],
+  ['2027-01-07', '21:00 on Thu, Jan 7'],
+])('formats a 21:00 dose of %s on January 9 as "%s"', (date, expectedText) => {
+  const locale = { ...UK_LOCALE, languageTag: 'en-US' };
+
+  expect(formatDoseTime({ date, time: '21:00' }, '2027-01-09', locale)).toBe(expectedText);
 });

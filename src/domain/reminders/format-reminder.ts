@@ -1,9 +1,10 @@
 import { ALL_WEEKDAYS, isEveryDay, type ReminderSchedule } from './reminder';
 import { listReminderTriggers } from './reminder-requests';
+import type { ScheduledDose } from './scheduled-dose';
 import { formatDate, formatRelativeDate, formatTime } from '../locale/format-date';
 import type { Locale } from '../locale/locale';
 import { computeNextTriggerMs } from '../notifications/notification';
-import { addDays } from '../time/local-date';
+import { addDays, type LocalDate } from '../time/local-date';
 import { getLocalDate, getLocalTime, toZonedTimestamp } from '../time/zoned-timestamp';
 
 const REFERENCE_SUNDAY = '2023-01-01';
@@ -32,6 +33,19 @@ export function formatSchedule({ times, weekdays }: ReminderSchedule, locale: Lo
   // A no-break space keeps "7:00 AM" on one line.
   const timeTexts = times.map((time) => formatTime(time, locale).replace(/\s/g, '\u00a0'));
   return `${daysText} · ${timeTexts.join(', ')}`;
+}
+
+/** Returns "9:00 PM", "9:00 PM yesterday" or "9:00 PM on Thu, Jan 7". */
+export function formatDoseTime(
+  { date, time }: ScheduledDose,
+  today: LocalDate,
+  locale: Locale,
+): string {
+  const timeText = formatTime(time, locale);
+  if (date === today) return timeText;
+  if (date === addDays(today, -1)) return `${timeText} yesterday`;
+  if (date === addDays(today, 1)) return `${timeText} tomorrow`;
+  return `${timeText} on ${formatRelativeDate(date, today, locale)}`;
 }
 
 /** Returns "Today at 3:00 PM" or "Mon, Jan 11 at 8:30 AM"; undefined without a weekday. */

@@ -43,6 +43,16 @@ export function getReminderMedicationId(reminder: Reminder): string | undefined 
   return reminder.kind === 'medication' ? reminder.medicationId : undefined;
 }
 
+/** Returns the enabled reminders that name the medication. */
+export function filterMedicationReminders(
+  reminders: readonly Reminder[],
+  medicationId: string,
+): Reminder[] {
+  return reminders.filter(
+    (reminder) => reminder.isEnabled && getReminderMedicationId(reminder) === medicationId,
+  );
+}
+
 export function isEveryDay(weekdays: readonly number[]): boolean {
   return weekdays.length === ALL_WEEKDAYS.length;
 }

@@ -1,6 +1,11 @@
-import type { Reminder } from './reminder';
+import { filterMedicationReminders, type Reminder } from './reminder';
 import { parseRequestIdentifier } from './reminder-requests';
-import type { ScheduledDose } from './scheduled-dose';
+import {
+  isSameDose,
+  listDefaultDoses,
+  listScheduledDoses,
+  type ScheduledDose,
+} from './scheduled-dose';
 import type { EntryKind } from '../entries/entry';
 import type { NotificationResponse } from '../notifications/notification';
 import { isPromptIdentifier } from '../standing-test/test-prompts';
@@ -28,6 +33,7 @@ function findScheduledDate(time: LocalTime, deliveredAtMs: number, timeZone: str
 export function resolveResponseTarget(
   { identifier, action, deliveredAtMs }: NotificationResponse,
   reminders: readonly Reminder[],
+  nowMs: number,
   timeZone: string,
 ): ResponseTarget | undefined {
   if (isPromptIdentifier(identifier)) {
@@ -47,11 +53,17 @@ export function resolveResponseTarget(
   if (reminder?.kind !== 'medication' || reminder.medicationId === undefined) {
     return { type: 'form', entryKind: 'medication' };
   }
+  const { medicationId } = reminder;
   const { time } = occurrence;
-  const date = findScheduledDate(time, deliveredAtMs, timeZone);
-  return {
-    type: 'dose',
-    action,
-    dose: { reminder, medicationId: reminder.medicationId, date, time },
-  };
+  const dose = { medicationId, date: findScheduledDate(time, deliveredAtMs, timeZone), time };
+  const medicationReminders = filterMedicationReminders(reminders, medicationId);
+  // Taken records the current time. On an outdated notification it would leave the current dose
+  // due although it was just taken, so the form asks instead.
+  const validDoses =
+    action === 'take'
+      ? listDefaultDoses(medicationReminders, toZonedTimestamp(nowMs, timeZone))
+      : listScheduledDoses(medicationReminders, dose.date);
+  return validDoses.some((validDose) => isSameDose(validDose, dose))
+    ? { type: 'dose', action, dose }
+    : { type: 'form', entryKind: 'medication', medicationId };
 }

@@ -1,8 +1,7 @@
 import { getReminderMedicationId, type Reminder } from './reminder';
-import type { Entry } from '../entries/entry';
 import { deriveId } from '../ids';
-import type { DoseStatus, MedicationEntry } from '../medications/medication-entry';
-import { MS_PER_MINUTE } from '../time/duration';
+import type { DoseStatus } from '../medications/medication-entry';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../time/duration';
 import { addDays, getWeekday, type LocalDate } from '../time/local-date';
 import {
   getLocalDate,
@@ -13,36 +12,67 @@ import {
 } from '../time/zoned-timestamp';
 
 const DUE_LEAD_TIME_MS = 30 * MS_PER_MINUTE;
+const EARLY_LEAD_TIME_MS = 2 * MS_PER_HOUR;
 const LATE_THRESHOLD_MINUTES = 60;
 
-/** One occurrence of a medication reminder. */
-export interface ScheduledDose {
-  reminder: Reminder;
-  medicationId: string;
+interface LocalDateTime {
   date: LocalDate;
   time: LocalTime;
 }
 
-/** Reads a local date and time as UTC, for comparisons that do not depend on the time zone. */
-function toWallClockMs(date: LocalDate, time: LocalTime): number {
-  return Date.parse(`${date}T${time}:00Z`);
+/** One occurrence of a medication reminder. Reminders with equal medication and time share it. */
+export interface ScheduledDose extends LocalDateTime {
+  medicationId: string;
 }
 
-function hasBecomeDue(dose: ScheduledDose, date: LocalDate, time: LocalTime): boolean {
-  return toWallClockMs(date, time) >= toWallClockMs(dose.date, dose.time) - DUE_LEAD_TIME_MS;
+export function getDoseKey({ medicationId, date, time }: ScheduledDose): string {
+  return `dose/${medicationId}/${date}/${time}`;
+}
+
+export function deriveDoseEntryId(dose: ScheduledDose): string {
+  return deriveId(getDoseKey(dose));
+}
+
+export function isSameDose(dose: ScheduledDose, otherDose: ScheduledDose | undefined): boolean {
+  return otherDose !== undefined && getDoseKey(dose) === getDoseKey(otherDose);
+}
+
+export function toLocalDateTime(timestamp: ZonedTimestamp): LocalDateTime {
+  return { date: getLocalDate(timestamp), time: getLocalTime(timestamp) };
+}
+
+/** Returns `end - start` on the wall clock, which does not depend on the time zone. */
+function getIntervalMs(start: LocalDateTime, end: LocalDateTime): number {
+  return Date.parse(`${end.date}T${end.time}:00Z`) - Date.parse(`${start.date}T${start.time}:00Z`);
+}
+
+function hasBecomeDue(dose: ScheduledDose, dateTime: LocalDateTime): boolean {
+  return getIntervalMs(dateTime, dose) <= DUE_LEAD_TIME_MS;
+}
+
+export function findNearestDose(
+  doses: readonly ScheduledDose[],
+  dateTime: LocalDateTime,
+): ScheduledDose | undefined {
+  const distancesMs = doses.map((dose) => Math.abs(getIntervalMs(dateTime, dose)));
+  return doses[distancesMs.indexOf(Math.min(...distancesMs))];
 }
 
 /** Returns the doses of the enabled reminders on `date`, earliest first. */
-function listScheduledDoses(reminders: readonly Reminder[], date: LocalDate): ScheduledDose[] {
+export function listScheduledDoses(
+  reminders: readonly Reminder[],
+  date: LocalDate,
+): ScheduledDose[] {
   const weekday = getWeekday(date);
-  return reminders
+  const doses = reminders
     .filter((reminder) => reminder.isEnabled && reminder.weekdays.includes(weekday))
     .flatMap((reminder) => {
       const medicationId = getReminderMedicationId(reminder);
       if (medicationId === undefined) return [];
-      return reminder.times.map((time) => ({ reminder, medicationId, date, time }));
-    })
-    .sort((left, right) => toWallClockMs(date, left.time) - toWallClockMs(date, right.time));
+      return reminder.times.map((time) => ({ medicationId, date, time }));
+    });
+  const dosesByKey = new Map(doses.map((dose) => [getDoseKey(dose), dose]));
+  return [...dosesByKey.values()].sort((left, right) => getIntervalMs(right, left));
 }
 
 /**
@@ -54,63 +84,52 @@ export function listDosesDueAt(
   reminders: readonly Reminder[],
   timestamp: ZonedTimestamp,
 ): ScheduledDose[] {
-  const date = getLocalDate(timestamp);
-  const startedDoses = [date, addDays(date, 1)]
-    .flatMap((doseDate) => listScheduledDoses(reminders, doseDate))
-    .filter((dose) => hasBecomeDue(dose, date, getLocalTime(timestamp)));
+  const dateTime = toLocalDateTime(timestamp);
+  const startedDoses = [dateTime.date, addDays(dateTime.date, 1)]
+    .flatMap((date) => listScheduledDoses(reminders, date))
+    .filter((dose) => hasBecomeDue(dose, dateTime));
   const latestDoses = new Map(startedDoses.map((dose) => [dose.medicationId, dose]));
   return startedDoses.filter((dose) =>
-    hasBecomeDue(latestDoses.get(dose.medicationId) ?? dose, dose.date, dose.time),
-  );
-}
-
-export function getDoseKey({ reminder, date, time }: ScheduledDose): string {
-  return `dose/${reminder.id}/${date}/${time}`;
-}
-
-export function deriveDoseEntryId(dose: ScheduledDose): string {
-  return deriveId(getDoseKey(dose));
-}
-
-/** An entry that was edited to a time before its dose became due no longer belongs to the dose. */
-function isLoggedForDose(entry: MedicationEntry, dose: ScheduledDose): boolean {
-  if (entry.id !== deriveDoseEntryId(dose)) return false;
-  const { occurredAt, createdAt, updatedAt } = entry;
-  return (
-    updatedAt === createdAt ||
-    hasBecomeDue(dose, getLocalDate(occurredAt), getLocalTime(occurredAt))
+    hasBecomeDue(latestDoses.get(dose.medicationId) ?? dose, dose),
   );
 }
 
 /**
- * Returns the entry that was logged for `dose`. Failing that, returns an entry of its medication
- * that lies in its due period and belongs to no other dose, such as one that is older than the
- * reminder's last edit. `reminders` are those of the dose's medication.
+ * Returns the doses that an entry at `timestamp` can log: the due ones, or else the previous day's
+ * last one, followed by the next one if it is on the same day or at most two hours ahead.
  */
-export function findDoseEntry(
-  dose: ScheduledDose,
-  entries: readonly Entry[],
-  reminders: readonly Reminder[],
-): MedicationEntry | undefined {
-  function isInDuePeriod(entry: MedicationEntry): boolean {
-    const [dueDose] = listDosesDueAt(reminders, entry.occurredAt);
-    return dueDose !== undefined && getDoseKey(dueDose) === getDoseKey(dose);
-  }
+export function listCandidateDoses(
+  medicationReminders: readonly Reminder[],
+  timestamp: ZonedTimestamp,
+): ScheduledDose[] {
+  const dateTime = toLocalDateTime(timestamp);
+  const dueDoses = listDosesDueAt(medicationReminders, timestamp);
+  const startedDoses =
+    dueDoses.length > 0
+      ? dueDoses
+      : listScheduledDoses(medicationReminders, addDays(dateTime.date, -1)).slice(-1);
+  const nextDose = [dateTime.date, addDays(dateTime.date, 1)]
+    .flatMap((date) => listScheduledDoses(medicationReminders, date))
+    .filter((dose) => !hasBecomeDue(dose, dateTime))
+    .find(
+      (dose) => dose.date === dateTime.date || getIntervalMs(dateTime, dose) <= EARLY_LEAD_TIME_MS,
+    );
+  return nextDose ? [...startedDoses, nextDose] : startedDoses;
+}
 
-  function isLoggedForOtherDose(entry: MedicationEntry): boolean {
-    return [addDays(dose.date, -1), dose.date]
-      .flatMap((date) => listScheduledDoses(reminders, date))
-      .some((otherDose) => isLoggedForDose(entry, otherDose));
-  }
-
-  const medicationEntries = entries
-    .filter((entry) => entry.kind === 'medication')
-    .filter((entry) => entry.medicationId === dose.medicationId);
-  const entryId = deriveDoseEntryId(dose);
-  return (
-    medicationEntries.find((entry) => entry.id === entryId && isLoggedForDose(entry, dose)) ??
-    medicationEntries.find((entry) => isInDuePeriod(entry) && !isLoggedForOtherDose(entry))
-  );
+/**
+ * Returns the doses that an entry at `timestamp` logs unless the user selects another: the due
+ * ones, or else the nearest candidate if it is not more than two hours ahead.
+ */
+export function listDefaultDoses(
+  medicationReminders: readonly Reminder[],
+  timestamp: ZonedTimestamp,
+): ScheduledDose[] {
+  const dueDoses = listDosesDueAt(medicationReminders, timestamp);
+  if (dueDoses.length > 0) return dueDoses;
+  const dateTime = toLocalDateTime(timestamp);
+  const dose = findNearestDose(listCandidateDoses(medicationReminders, timestamp), dateTime);
+  return dose && getIntervalMs(dateTime, dose) <= EARLY_LEAD_TIME_MS ? [dose] : [];
 }
 
 /** Returns `late` if `occurredAt` is more than 60 whole minutes after the dose's time. */

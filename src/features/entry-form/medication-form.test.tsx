@@ -3,13 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createEntryFixture, TODAY } from '../../../tests/support/entry-fixtures';
 import { renderAppWithReminders } from '../../../tests/support/reminder-app';
 import { createMedicationReminder } from '../../../tests/support/reminder-fixtures';
-import {
-  openTab,
-  pressButton,
-  selectRadio,
-  selectTime,
-  toggleCheckbox,
-} from '../../../tests/support/user-actions';
+import { openTab, pressButton, selectRadio, selectTime } from '../../../tests/support/user-actions';
 
 async function selectMidodrine() {
   await pressButton('Medication');
@@ -75,18 +69,38 @@ test('logs the due dose', async () => {
   expect(screen.getByText('Logged')).toBeOnTheScreen();
 });
 
+test('says that the due dose is already logged', async () => {
+  await openFormForLoggedDose();
+
+  expect(screen.getByText('Your dose for 9:00 AM is already logged')).toBeOnTheScreen();
+});
+
+test('logs the next dose early', async () => {
+  const app = await renderAppWithReminders([
+    createMedicationReminder({ times: ['07:00', '11:00'] }),
+  ]);
+  await selectMidodrine();
+  await selectRadio('11:00 AM');
+
+  await pressButton('Save');
+
+  expect(app.stores.journal.getEntries(TODAY)).toMatchObject([
+    { doseStatus: 'taken', scheduledDose: { time: '11:00' } },
+  ]);
+});
+
 test('refuses to log the same dose twice', async () => {
   const app = await openFormForLoggedDose();
 
   await pressButton('Save');
 
-  expect(screen.getByText(/^This dose is already logged/)).toBeOnTheScreen();
+  expect(screen.getByText('Choose which dose this is.')).toBeOnTheScreen();
   expect(app.stores.journal.getEntries(TODAY)).toHaveLength(1);
 });
 
 test('saves a confirmed extra dose', async () => {
   const app = await openFormForLoggedDose();
-  await toggleCheckbox('This is an extra dose');
+  await selectRadio('Extra dose');
 
   await pressButton('Save');
 

@@ -1,14 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 
-import { DueDoseNote } from './due-dose-note';
+import { DoseChoiceField } from './dose-choice-field';
 import { EntryFormLayout } from './entry-form-layout';
 import { MedicationOption } from './medication-option';
 import { OptionalFields } from './optional-fields';
 import { useEntryForm } from './use-entry-form';
 import { AddItemButton } from '../../components/forms/add-item-button';
 import { MedicationEditorSheet } from '../../components/medication-editor-sheet';
-import type { CommonFormValues } from '../../domain/entries/entry-form';
 import { formatLastTaken } from '../../domain/medications/format-last-taken';
 import { formatMedication } from '../../domain/medications/medication';
 import {
@@ -19,11 +18,9 @@ import {
 import {
   createMedicationFormValues,
   parseMedicationForm,
-  type MedicationFormValues,
 } from '../../domain/medications/medication-form';
-import type { DoseContext } from '../../stores/dose-store';
+import type { DoseSelection } from '../../stores/dose-store';
 import { useStores } from '../../stores/store-context';
-import { Chip } from '../../ui/chip';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { FieldError } from '../../ui/fields/field-error';
 import { FieldGroup } from '../../ui/fields/field-group';
@@ -41,31 +38,22 @@ export const MedicationForm = observer(function MedicationForm({
   const { device, doses, medications } = useStores();
   const initialMedication = medications.findItem(entry?.medicationId ?? initialMedicationId);
   // Keeps the closing sheet from reporting the dose that it has just saved as already logged.
-  const [savedContext, setSavedContext] = useState<DoseContext>();
-
-  function getDoseContext(
-    values: Pick<MedicationFormValues, 'medicationId'> & CommonFormValues,
-  ): DoseContext {
-    return (
-      savedContext ??
-      doses.getDoseContext(entry ? undefined : values.medicationId, values.occurredAt)
-    );
-  }
+  const [savedSelection, setSavedSelection] = useState<DoseSelection>();
 
   const form = useEntryForm({
     entry,
     initialValues: createMedicationFormValues(
       entry ?? { medicationId: initialMedication?.id, dose: initialMedication?.dose },
     ),
-    parseFields: (values) => parseMedicationForm(values, getDoseContext(values)),
-    onAdd: (draft) => {
-      const context = getDoseContext(draft);
+    parseFields: (values) =>
+      parseMedicationForm(values, doses.getDoseSelection(values, entry).scheduleFields),
+    onAdd: (draft): void => {
       doses.addMedicationEntry(draft);
-      setSavedContext(context);
+      setSavedSelection(selection);
     },
   });
   const { values } = form;
-  const { dueDose, defaultStatus, isDoseLogged } = getDoseContext(values);
+  const selection: DoseSelection = savedSelection ?? doses.getDoseSelection(values, entry);
   const selectableMedications = medications.listSelectableItems(
     initialMedication ? [initialMedication.id] : [],
   );
@@ -75,7 +63,7 @@ export const MedicationForm = observer(function MedicationForm({
     if (medicationId === values.medicationId) return;
     const doseSource =
       medicationId === entry?.medicationId ? entry : medications.findItem(medicationId);
-    form.setFields({ medicationId, dose: doseSource?.dose ?? '', isExtraDose: false });
+    form.setFields({ medicationId, dose: doseSource?.dose ?? '' });
   }
 
   return (
@@ -107,28 +95,14 @@ export const MedicationForm = observer(function MedicationForm({
         />
         <FieldError {...form.bindError('medicationId')} />
       </FieldGroup>
+      {selection.options.length > 0 && <DoseChoiceField selection={selection} form={form} />}
       <ChoiceChips
         options={doseStatusSchema.options}
         getTitle={(status) => DOSE_STATUS_LABELS[status]}
-        value={values.doseStatus ?? defaultStatus}
+        value={values.doseStatus ?? selection.scheduleFields?.doseStatus ?? 'taken'}
         tone="medication"
         onSelect={(doseStatus) => form.setFields({ doseStatus })}
       />
-      {dueDose && (
-        <FieldGroup>
-          <DueDoseNote dose={dueDose} />
-          {isDoseLogged && (
-            <Chip
-              role="checkbox"
-              title="This is an extra dose"
-              tone="medication"
-              isSelected={values.isExtraDose}
-              onPress={() => form.setFields({ isExtraDose: !values.isExtraDose })}
-            />
-          )}
-          <FieldError {...form.bindError('isExtraDose')} />
-        </FieldGroup>
-      )}
       <OptionalFields title="Dose and note" form={form} inputs={doseInput.error ? [doseInput] : []}>
         <TextField label="Dose this time" autoCapitalize="none" {...doseInput} />
       </OptionalFields>

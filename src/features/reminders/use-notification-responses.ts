@@ -24,7 +24,12 @@ export function useNotificationResponses(): void {
       if (!standingTest.session) return;
     }
 
-    const target = resolveResponseTarget(response, reminders.value, device.timeZone);
+    const target = resolveResponseTarget(
+      response,
+      reminders.value,
+      device.lastTickMs,
+      device.timeZone,
+    );
     if (!target) return;
     if (target.type === 'dose') doses.logDose(target.dose, target.action);
     else if (target.medicationId === undefined) openNewEntry(target.entryKind);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { TODAY } from '../../../tests/support/entry-fixtures';
+import { createEntryFixture, TODAY } from '../../../tests/support/entry-fixtures';
 import { renderAppWithReminders } from '../../../tests/support/reminder-app';
 import { createMedicationReminder } from '../../../tests/support/reminder-fixtures';
 import { advanceClock } from '../../../tests/support/settle-app';
@@ -58,4 +58,12 @@ test('shows a due dose without the notification permission', async () => {
   });
 
   expect(screen.getByText('Due 9:00 AM')).toBeOnTheScreen();
+});
+
+test('shows a dose that was taken late on the previous day beside the due one', async () => {
+  await renderAppWithReminders([createMedicationReminder()], {
+    entries: [createEntryFixture('medication', { occurredAt: '2027-01-08T23:00:00-08:00' })],
+  });
+
+  expect(screen.getByText(/Last taken yesterday, 11:00\sPM/)).toBeOnTheScreen();
 });

@@ -4,11 +4,12 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
 import { KIND_APPEARANCES } from '../../components/entry-appearance';
-import { formatTime, formatTimestamp } from '../../domain/locale/format-date';
+import { formatTime } from '../../domain/locale/format-date';
+import { formatLastTaken } from '../../domain/medications/format-last-taken';
 import { formatMedication } from '../../domain/medications/medication';
+import type { DoseWithEntry } from '../../domain/reminders/dose-entry';
 import { getDoseKey } from '../../domain/reminders/scheduled-dose';
 import { MS_PER_SECOND } from '../../domain/time/duration';
-import type { DueDose } from '../../stores/dose-store';
 import { useStores } from '../../stores/store-context';
 import { Button } from '../../ui/button';
 import { CardTitle } from '../../ui/card-title';
@@ -18,7 +19,7 @@ import { ListCard } from '../../ui/list-card';
 // A logged dose keeps its row at first, so that a double tap cannot reach the next dose's button.
 const MIN_CONFIRMATION_DURATION_MS = 10 * MS_PER_SECOND;
 
-const DueDoseRow = observer(function DueDoseRow({ dose }: { dose: DueDose }): ReactNode {
+const DueDoseRow = observer(function DueDoseRow({ dose }: { dose: DoseWithEntry }): ReactNode {
   const { device, doses, entrySheet, medications, formatContext } = useStores();
   const { medicationId, entry } = dose;
   const title = formatMedication({
@@ -39,9 +40,8 @@ const DueDoseRow = observer(function DueDoseRow({ dose }: { dose: DueDose }): Re
   }
 
   const dueText = `Due ${formatTime(dose.time, device.locale)}`;
-  const takenAt = doses.findLastTakenEntry(medicationId, 1)?.occurredAt;
-  const takenText =
-    takenAt && `Last taken ${formatTimestamp(takenAt, device.today, device.locale)}`;
+  const recentEntry = doses.findRecentTakenEntry(medicationId);
+  const takenText = recentEntry && formatLastTaken(recentEntry, device.today, device.locale);
   return (
     <ControlRow
       {...KIND_APPEARANCES.medication}
