@@ -57,7 +57,7 @@ test('reads the health export queue', () => {
   ]);
 });
 
-test('reads the dates of the latest vitals', () => {
+test('reads the latest vitals', () => {
   const values = openSnapshot().stores.health.latestVitals.listValues();
 
   expect(values.map((value) => value.type)).toEqual([
