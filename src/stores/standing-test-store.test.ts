@@ -195,6 +195,15 @@ describe('ending', () => {
     expect(harness.listEntries()[0].note).toBe('Symptoms at 1 min: Dizziness');
   });
 
+  test('keeps in the note the blood pressure of a draft without a heart rate', () => {
+    const harness = createRunningHarness(MS_PER_MINUTE);
+    harness.standingTest.saveDraft(1, createDraftValues('', '88', '60'));
+
+    harness.standingTest.stopTest();
+
+    expect(harness.listEntries()[0].note).toBe('Blood pressure at 1 min: 88/60');
+  });
+
   test('truncates a note of unsaved symptoms to the length that an entry accepts', () => {
     const harness = createRunningHarness(MS_PER_MINUTE);
     const symptomIds = Array.from({ length: 100 }, () => DIZZINESS_ID);

@@ -7,7 +7,7 @@ import type { MeasurementFormValues } from '../domain/standing-test/measurement-
 import {
   commitMeasurement,
   commitValidDrafts,
-  formatUnsavedSymptoms,
+  formatUnsavedDrafts,
   openDraft,
   pushDraft,
   removeDraft,
@@ -240,7 +240,7 @@ export class StandingTestStore {
     const finalSession = commitValidDrafts(session, device.locale);
     const entry = {
       ...buildSessionEntry(finalSession, endCause, this.getNowMs()),
-      note: formatUnsavedSymptoms(finalSession, formatContext),
+      note: formatUnsavedDrafts(finalSession, formatContext),
     };
     journal.saveEntry(entry);
     this.lastSavedEntry = entry;

@@ -52,7 +52,12 @@ export function Chip({
       ]}
     >
       {isSelected && <Icon icon={Check} color={selectedColor} size={CHECK_SIZE} />}
-      <Text variant="control" color={isSelected ? selectedColor : 'text'} style={styles.title}>
+      <Text
+        variant="control"
+        color={isSelected ? selectedColor : 'text'}
+        isCentered
+        style={styles.title}
+      >
         {title}
       </Text>
     </Touchable>

@@ -6,6 +6,8 @@ import type { ReadingDraft, StandingSession } from './test-session';
 import { MAX_NOTE_LENGTH } from '../entries/entry-base';
 import type { FormatContext } from '../entries/entry-text';
 import type { Locale } from '../locale/locale';
+import { formatBloodPressure } from '../vitals/measurements';
+import { parseReadingFields } from '../vitals/reading-form';
 
 function findDraft(session: StandingSession, minute: MeasurementMinute): ReadingDraft | undefined {
   return session.drafts.find((draft) => draft.minute === minute);
@@ -84,20 +86,24 @@ export function commitValidDrafts(session: StandingSession, locale: Locale): Sta
   );
 }
 
-/** A draft without a heart rate cannot become a reading, so the test's note keeps its symptoms. */
-export function formatUnsavedSymptoms(
+function formatDraftLines({ minute, values }: ReadingDraft, context: FormatContext): string[] {
+  const { reading } = parseReadingFields(values, context.locale);
+  const pressureText = formatBloodPressure(reading);
+  const symptomsText = values.symptomIds.map(context.getSymptomName).join(', ');
+  const lines: string[] = [];
+  if (pressureText) lines.push(`Blood pressure at ${formatMinuteLabel(minute)}: ${pressureText}`);
+  if (symptomsText) lines.push(`Symptoms at ${formatMinuteLabel(minute)}: ${symptomsText}`);
+  return lines;
+}
+
+/** A draft without a heart rate cannot become a reading, so the test's note keeps its values. */
+export function formatUnsavedDrafts(
   { drafts, measurements }: StandingSession,
-  { getSymptomName }: Pick<FormatContext, 'getSymptomName'>,
+  context: FormatContext,
 ): string {
   return drafts
-    .filter(
-      ({ minute, values }) =>
-        values.symptomIds.length > 0 && !findMeasurement(measurements, minute),
-    )
-    .map(({ minute, values }) => {
-      const symptomNames = values.symptomIds.map(getSymptomName);
-      return `Symptoms at ${formatMinuteLabel(minute)}: ${symptomNames.join(', ')}`;
-    })
+    .filter(({ minute }) => !findMeasurement(measurements, minute))
+    .flatMap((draft) => formatDraftLines(draft, context))
     .join('\n')
     .slice(0, MAX_NOTE_LENGTH);
 }
