@@ -118,7 +118,16 @@ describe('closing', () => {
 test('hides the screen below the sheet from screen readers', async () => {
   await renderNoteForm();
 
-  expect(screen.queryByRole('tab', { name: 'Today' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Today' })).toBeNull();
+});
+
+test('hides the previous toast when a sheet opens', async () => {
+  await renderApp();
+  await pressButton('250 ml, add fluid');
+
+  await pressButton('Note');
+
+  expect(screen.queryByText('250 ml saved')).toBeNull();
 });
 
 describe('time field', () => {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EntryTimePicker } from '../../components/forms/entry-time-picker';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/time/duration';
@@ -8,6 +9,8 @@ import { Button } from '../../ui/button';
 import { ChipRow } from '../../ui/chip-row';
 import { Divider } from '../../ui/divider';
 import { FieldGroup } from '../../ui/fields/field-group';
+import { ScrollTarget } from '../../ui/scroll-target';
+import { spacing } from '../../ui/tokens';
 
 const TIME_SHORTCUTS = [
   { title: 'Now', ageMs: 0 },
@@ -41,7 +44,8 @@ export function EntryTimePanel({
   }
 
   return (
-    <>
+    // The button that opens the panel is in the pinned header, so the form may be scrolled down.
+    <ScrollTarget isRevealedOnMount style={styles.panel}>
       <FieldGroup>
         <ChipRow>
           {TIME_SHORTCUTS.map(({ title, ageMs }) => (
@@ -57,6 +61,10 @@ export function EntryTimePanel({
         <EntryTimePicker occurredAt={occurredAt ?? device.getZonedNow()} onChange={onChange} />
       </FieldGroup>
       <Divider />
-    </>
+    </ScrollTarget>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.lg },
+});

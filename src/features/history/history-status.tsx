@@ -19,7 +19,9 @@ export const HistoryStatus = observer(function HistoryStatus(): ReactNode {
       <EmptyState
         icon={SearchX}
         title="No entries match"
-        message="Try another word, or fewer filters."
+        message={
+          history.filter.searchText ? 'Try another word, or fewer filters.' : 'Try fewer filters.'
+        }
         action={{ title: 'Clear filters', onPress: () => history.updateFilter(EMPTY_FILTER) }}
       />
     );

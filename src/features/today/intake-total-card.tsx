@@ -44,6 +44,7 @@ export const IntakeTotalCard = observer(function IntakeTotalCard({
   const totalText = formatAmountValue(totalAmount, unit, device.locale);
   const targetText =
     targetAmount > 0 ? formatShortAmount(targetAmount, unit, device.locale) : undefined;
+  const targetLabel = targetText ? `/ ${targetText}, Change target` : `${symbol}, Set target`;
   const quickAddAmount = getQuickAddBaseAmount(unit);
   const quickAddText = formatShortAmount(quickAddAmount, unit, device.locale);
 
@@ -56,7 +57,7 @@ export const IntakeTotalCard = observer(function IntakeTotalCard({
   return (
     <Card style={styles.card}>
       <Touchable
-        label={`${quantityLabel}, ${totalText} ${targetText ? `/ ${targetText}` : symbol}, Set target`}
+        label={`${quantityLabel}, ${totalText} ${targetLabel}`}
         onPress={() => router.navigate('/targets')}
         style={styles.summary}
       >

@@ -33,6 +33,14 @@ test('removes a one-tap amount on undo', async () => {
   expect(screen.getByText('Nothing logged today')).toBeOnTheScreen();
 });
 
+test('offers to change a target that is set', async () => {
+  await renderApp({ arrange: ({ settings }) => settings.updateSettings({ fluidTargetMl: 3000 }) });
+
+  expect(
+    screen.getByRole('button', { name: 'Fluid, 0 / 3000 ml, Change target' }),
+  ).toBeOnTheScreen();
+});
+
 test('announces the toast', async () => {
   await renderApp();
 
