@@ -15,7 +15,7 @@ export interface NumberField extends InputBinding {
   autoFocus?: boolean;
 }
 
-export function NumberInput({ label, unit, isInteger, ...inputProps }: NumberField): ReactNode {
+function NumberInput({ label, unit, isInteger, ...inputProps }: NumberField): ReactNode {
   return (
     <InputBox
       label={`${label}, ${unit}`}
