@@ -44,3 +44,8 @@ export function parseVisitDetails({
     output: { patientName: patientName.trim(), visitQuestions: visitQuestions.trim() },
   };
 }
+
+/** Returns the non-empty lines of `visitQuestions`, which is trimmed. */
+export function listQuestions(visitQuestions: string): string[] {
+  return visitQuestions.split(/\s*\n\s*/);
+}

@@ -30,6 +30,8 @@ export interface ReportRow {
   details: string;
   /** The first value as a proportion from 0 to 1, which is drawn as a bar. */
   barFraction?: number;
+  /** The first value for a bar without a column header: "27 of 28 days". */
+  barLabel?: string;
 }
 
 /** Display text only. The preview, the text file and the PDF differ in nothing but its layout. */

@@ -3,7 +3,7 @@ import type { Entry } from '../entries/entry';
 import type { FormatContext } from '../entries/entry-text';
 import { countSymptoms } from '../insights/symptom-counts';
 import { groupItems } from '../lists/group-items';
-import { formatNumber } from '../locale/format-number';
+import { formatCount, formatNumber } from '../locale/format-number';
 import { MAX_SEVERITY } from '../symptoms/severity';
 import { listSymptomObservations } from '../symptoms/symptom-observations';
 import type { DateRange } from '../time/local-date';
@@ -84,6 +84,7 @@ export function buildSymptomTable(
       ],
       details: triggersText,
       barFraction: affectedDayCount / loggedDayCount,
+      barLabel: `${affectedDayCount} of ${formatCount(loggedDayCount, 'day')}`,
     }),
   );
   return {

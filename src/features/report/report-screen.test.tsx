@@ -49,6 +49,22 @@ test('moves a preset range forward after midnight', async () => {
   expect(screen.getByRole('heading', { name: 'Dec 12, 2026 – Jan 10, 2027' })).toBeOnTheScreen();
 });
 
+test('uses the singular for a symptom in a report with one logged day', async () => {
+  await renderApp({ url: '/report', entries: [createEntryFixture('symptom')] });
+
+  expect(screen.getByText('1 of 1 day')).toBeOnTheScreen();
+});
+
+test('previews each question as its own paragraph', async () => {
+  await renderApp({ url: '/report' });
+  await pressButton(/^Name and questions/);
+  await fillField('Questions for this visit', 'More salt?\n\nA tilt test?');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('A tilt test?')).toBeOnTheScreen();
+});
+
 test('previews no note by default', async () => {
   await renderApp({ url: '/report', entries: [createEntryFixture('note')] });
 

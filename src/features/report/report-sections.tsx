@@ -9,6 +9,7 @@ import { EarlierStandingTestsCard, LatestStandingTestCard } from './standing-tes
 import { TableCard } from './table-card';
 import { QUESTIONS_APPEARANCE } from './topic-appearances';
 import { REPORT_DISCLAIMER, SECTION_TITLES, type Report } from '../../domain/report/report';
+import { listQuestions } from '../../domain/report/report-options';
 import { EmptyState } from '../../ui/empty-state';
 import { Footnote } from '../../ui/footnote';
 import { Text } from '../../ui/text';
@@ -31,7 +32,9 @@ export const ReportSections = memo(function ReportSections({
       )}
       {report.visitQuestions !== '' && (
         <SectionCard title={SECTION_TITLES.questions} {...QUESTIONS_APPEARANCE}>
-          <Text>{report.visitQuestions}</Text>
+          {listQuestions(report.visitQuestions).map((question, index) => (
+            <Text key={index}>{question}</Text>
+          ))}
         </SectionCard>
       )}
       <TableCard table={report.symptoms} />

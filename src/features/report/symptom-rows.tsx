@@ -8,7 +8,8 @@ import { spacing } from '../../ui/tokens';
 
 export function SymptomRows({ table }: { table: ReportTable }): ReactNode {
   return table.rows.map((row, index) => {
-    const [affectedDaysText, ...otherValues] = row.values;
+    // `barLabel` already states the first value.
+    const values = ['', ...row.values.slice(1)];
     return (
       <View key={index} accessible style={styles.row}>
         <View style={styles.header}>
@@ -16,12 +17,12 @@ export function SymptomRows({ table }: { table: ReportTable }): ReactNode {
             {row.title}
           </Text>
           <Text variant="secondary" isTabular style={styles.text}>
-            {affectedDaysText} days
+            {row.barLabel}
           </Text>
         </View>
         <ProgressBar fraction={row.barFraction ?? 0} color="symptom" trackColor="symptomTint" />
         <Text variant="caption" color="textSecondary">
-          {listRowLines(table, { ...row, values: ['', ...otherValues] }).join('\n')}
+          {listRowLines(table, { ...row, values }).join('\n')}
         </Text>
       </View>
     );

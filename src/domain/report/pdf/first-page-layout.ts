@@ -4,6 +4,7 @@ import { estimateRowHeights, estimateTextHeight, LINE_HEIGHT_PT } from './estima
 import { joinLines } from '../format-values';
 import type { PageSetup } from '../page-setup';
 import type { Report, ReportStandingTest } from '../report';
+import { listQuestions } from '../report-options';
 import type { ReportRow, ReportTable } from '../report-table';
 
 /** Left empty, for the extra lines of a font that is wider than Helvetica. */
@@ -27,7 +28,7 @@ const MAX_CONTINUATION_TITLES_LENGTH = 240;
 
 /** Joins a long list of questions into one paragraph, which bounds its height. */
 export function compactQuestions(visitQuestions: string): string {
-  const listText = visitQuestions.replace(/\s*\n\s*/g, '\n');
+  const listText = listQuestions(visitQuestions).join('\n');
   const isTooTall =
     estimateTextHeight(listText, QUESTION_LINE_LENGTH) > MAX_QUESTION_LIST_HEIGHT_PT;
   return isTooTall ? listText.replaceAll('\n', ' • ') : listText;
