@@ -51,7 +51,7 @@ describe('an early dose', () => {
   test('needs a selection if the first dose is more than two hours ahead', async () => {
     await scheduleTimes(['09:00']);
 
-    expect(() => logAt('06:59')).toThrow('Choose which dose this is.');
+    expect(() => logAt('06:59')).toThrow('To save, confirm which dose this is.');
   });
 
   test('counts for the next dose if the user selects it', async () => {

@@ -27,7 +27,7 @@ export function parseMedicationForm(
 ): FormResult<MedicationFormValues, EntryFields<MedicationEntry>> {
   const errors = {
     medicationId: medicationId === undefined ? 'Choose a medication.' : undefined,
-    doseOptionKey: scheduleFields ? undefined : 'Choose which dose this is.',
+    doseOptionKey: scheduleFields ? undefined : 'To save, confirm which dose this is.',
     dose: validateTextLength(dose, 'A dose', MAX_DOSE_LENGTH),
   };
   if (medicationId === undefined || !scheduleFields || hasErrors(errors)) {

@@ -14,6 +14,7 @@ import { ChipRow } from '../../ui/chip-row';
 import { FieldError } from '../../ui/fields/field-error';
 import { FieldGroup } from '../../ui/fields/field-group';
 import { FieldLabel } from '../../ui/fields/field-label';
+import { Footnote } from '../../ui/footnote';
 import { useSheet } from '../../ui/sheet/sheet-context';
 
 interface DoseChoiceFieldProps {
@@ -29,12 +30,19 @@ export const DoseChoiceField = observer(function DoseChoiceField({
   const { device, doses, entrySheet } = useStores();
   const { today, locale } = device;
   const { requestClose } = useSheet();
+  const selectedKey = selectedOption && getDoseOptionKey(selectedOption);
 
   function editLoggedEntry(): void {
     requestClose();
     entrySheet.openSheet({ kind: 'medication', entry: loggedDose?.entry });
   }
 
+  if (options.length === 0) return null;
+  if (options.length === 1 && selectedOption && selectedOption !== 'extra') {
+    return (
+      <Footnote text={`This is your dose for ${formatDoseTime(selectedOption, today, locale)}.`} />
+    );
+  }
   return (
     <>
       {loggedDose?.entry && (
@@ -46,17 +54,14 @@ export const DoseChoiceField = observer(function DoseChoiceField({
         />
       )}
       <FieldGroup>
-        <FieldLabel title="Which dose?" />
+        <FieldLabel title={loggedDose ? 'Logging another one?' : 'Which dose?'} />
         <ChipRow>
           {options.map((option) => (
             <Chip
               key={getDoseOptionKey(option)}
               title={option === 'extra' ? 'Extra dose' : formatDoseTime(option, today, locale)}
               tone="medication"
-              isSelected={
-                selectedOption !== undefined &&
-                getDoseOptionKey(option) === getDoseOptionKey(selectedOption)
-              }
+              isSelected={getDoseOptionKey(option) === selectedKey}
               onPress={() => form.setFields({ doseOptionKey: getDoseOptionKey(option) })}
             />
           ))}

@@ -94,7 +94,7 @@ test('refuses to log the same dose twice', async () => {
 
   await pressButton('Save');
 
-  expect(screen.getByText('Choose which dose this is.')).toBeOnTheScreen();
+  expect(screen.getByText('To save, confirm which dose this is.')).toBeOnTheScreen();
   expect(app.stores.journal.getEntries(TODAY)).toHaveLength(1);
 });
 

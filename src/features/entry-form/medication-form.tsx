@@ -95,7 +95,6 @@ export const MedicationForm = observer(function MedicationForm({
         />
         <FieldError {...form.bindError('medicationId')} />
       </FieldGroup>
-      {selection.options.length > 0 && <DoseChoiceField selection={selection} form={form} />}
       <ChoiceChips
         options={doseStatusSchema.options}
         getTitle={(status) => DOSE_STATUS_LABELS[status]}
@@ -103,6 +102,7 @@ export const MedicationForm = observer(function MedicationForm({
         tone="medication"
         onSelect={(doseStatus) => form.setFields({ doseStatus })}
       />
+      <DoseChoiceField selection={selection} form={form} />
       <OptionalFields title="Dose and note" form={form} inputs={doseInput.error ? [doseInput] : []}>
         <TextField label="Dose this time" autoCapitalize="none" {...doseInput} />
       </OptionalFields>
