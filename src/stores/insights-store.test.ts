@@ -111,3 +111,13 @@ test('recomputes the patterns after an analyzed day changes', () => {
 
   expect(stores.insights.listPatterns()).toEqual([]);
 });
+
+test('does not cache a failed read', () => {
+  const { stores, services } = createTestStores();
+  services.keyValueStore.setUnreadable(true);
+  expect(() => stores.insights.listPatterns()).toThrow();
+
+  services.keyValueStore.setUnreadable(false);
+
+  expect(stores.insights.listPatterns()).toEqual([]);
+});

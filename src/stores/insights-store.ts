@@ -58,6 +58,8 @@ export class InsightsStore {
 
   /** Returns the patterns in `patternRange`, computing them now unless they are cached. */
   listPatterns(): FormattedPattern[] {
+    // A computed caches an exception, so a storage read must fail before it is evaluated.
+    this.readDays();
     return this.patternAnalysis.patterns;
   }
 
