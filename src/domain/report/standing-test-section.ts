@@ -10,13 +10,13 @@ import {
   formatTestContext,
   formatTimerSeconds,
   NO_READINGS_TEXT,
-  SECONDS_PER_MINUTE,
   STOP_REASON_LABELS,
 } from '../standing-test/standing-test-labels';
 import {
   summarizeStandingTest,
   type MeasurementRow,
 } from '../standing-test/summarize-standing-test';
+import { SECONDS_PER_MINUTE } from '../time/duration';
 import { formatBloodPressure } from '../vitals/measurements';
 
 const MIN_REPORTED_DELAY_SECONDS = 30;

@@ -8,8 +8,7 @@ import {
   type TestContext,
 } from './standing-test-entry';
 import { joinTextParts } from '../entries/entry-text';
-
-export const SECONDS_PER_MINUTE = 60;
+import { SECONDS_PER_MINUTE } from '../time/duration';
 
 export const NOT_MEASURED_TEXT = 'Not measured';
 export const NO_READINGS_TEXT = 'No standing readings';

@@ -16,9 +16,9 @@ export function renderStandingTestSvg(test: TestMeasurements, style: ChartStyle)
   );
   const { accent, text, textSecondary } = style.colors;
   const pointMarkers = points.map(
-    ({ x, y, labelY, heartRate, minute }) => markup`
+    ({ x, y, labelX, labelY, heartRate, minute }) => markup`
       <circle cx="${x}" cy="${y}" r="3.5" fill="${accent}"/>
-      ${minute !== BASELINE_MINUTE && markup`<text x="${x}" y="${labelY}" text-anchor="middle" fill="${text}">${heartRate}</text>`}`,
+      ${minute !== BASELINE_MINUTE && markup`<text x="${labelX}" y="${labelY}" text-anchor="middle" fill="${text}">${heartRate}</text>`}`,
   );
   return renderSvg(
     style,
