@@ -222,6 +222,16 @@ describe('key figures', () => {
     ]);
   });
 
+  test('excludes the unfinished current day from the fluid average', () => {
+    const report = createTestReport([
+      createJanuaryEntry(7, 'intake', { fluidMl: 2000 }),
+      createJanuaryEntry(8, 'intake', { fluidMl: 3000 }),
+      createJanuaryEntry(9, 'intake', { fluidMl: 250 }),
+    ]);
+
+    expect(report.keyFigures).toMatchObject([{ value: '2500', captionLines: ['2-day average'] }]);
+  });
+
   test('states fluid in the unit of the settings', () => {
     const report = createTestReport([createJanuaryEntry(1, 'intake', { fluidMl: 2957 })], {
       arrange: (stores) => stores.settings.updateSettings({ fluidUnit: 'oz' }),

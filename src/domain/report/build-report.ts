@@ -47,7 +47,7 @@ export function buildReport(input: ReportInput): Report {
   const days = listReportDays(range, input.entries, stepTotals, options);
   const entries = days.flatMap((day) => day.entries);
   const loggedDayCount = days.filter(({ isLogged }) => isLogged).length;
-  const charts = buildReportCharts(entries, stepTotals, range, settings);
+  const charts = buildReportCharts(entries, stepTotals, range, settings, input.today);
   const symptomSummaries = summarizeSymptoms(entries, range, context);
   const symptomCharts = symptomSummaries
     .filter(({ affectedDayCount }) => affectedDayCount > 0)

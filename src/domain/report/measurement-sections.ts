@@ -2,6 +2,7 @@ import { formatFrequencies } from './format-values';
 import type { ReportCharts } from './report-charts';
 import type { ReportRow, ReportTable } from './report-table';
 import type { Entry } from '../entries/entry';
+import { joinTextParts } from '../entries/entry-text';
 import type { Locale } from '../locale/locale';
 import { formatChartNumber, formatChartValue } from '../trends/format-trend';
 import type { TrendChart } from '../trends/trend-chart';
@@ -28,7 +29,10 @@ function buildSummaryRows(charts: readonly TrendChart[], locale: Locale): Report
     return {
       title: chart.title,
       values: [...valueTexts, String(loggedDayCount)],
-      details: formatChartDetails(chart, locale),
+      details: joinTextParts([
+        formatChartDetails(chart, locale),
+        chart.hasDetachedTotal ? 'Unfinished last day left out' : undefined,
+      ]),
     };
   });
 }

@@ -2,7 +2,7 @@ import type { Entry } from '../entries/entry';
 import type { StepTotal } from '../health/step-total';
 import type { Locale } from '../locale/locale';
 import type { Settings } from '../settings/settings';
-import type { DateRange } from '../time/local-date';
+import type { DateRange, LocalDate } from '../time/local-date';
 import { formatChartValue, formatSeriesSummary } from '../trends/format-trend';
 import { listObservations, sumByDate } from '../trends/observations';
 import { buildMoodChart, buildToleranceChart } from '../trends/rating-charts';
@@ -14,6 +14,7 @@ import {
   buildStepsChart,
 } from '../trends/total-charts';
 import { hasEnoughData, type TrendChart } from '../trends/trend-chart';
+import { detachUnfinishedTotal } from '../trends/unfinished-total';
 import {
   buildBloodPressureChart,
   buildHeartRateChart,
@@ -56,7 +57,10 @@ export function buildReportCharts(
   stepTotals: readonly StepTotal[],
   range: DateRange,
   settings: Settings,
+  today: LocalDate,
 ): ReportCharts {
+  const sodiumChart = buildSaltChart(entries, range, { ...settings, saltUnit: 'mgSodium' });
+  const saltChart = buildSaltChart(entries, range, { ...settings, saltUnit: 'gSalt' });
   return {
     vitals: [
       buildHeartRateChart(entries, range),
@@ -64,20 +68,20 @@ export function buildReportCharts(
       buildStandingRiseChart(entries, range),
     ],
     sodium: {
-      ...buildSaltChart(entries, range, { ...settings, saltUnit: 'mgSodium' }),
+      ...detachUnfinishedTotal(sodiumChart, today),
       title: 'Sodium',
     },
     salt: {
-      ...buildSaltChart(entries, range, { ...settings, saltUnit: 'gSalt' }),
+      ...detachUnfinishedTotal(saltChart, today),
       title: 'Salt equivalent',
       fractionDigits: 1,
     },
-    fluid: buildFluidChart(entries, range, settings),
+    fluid: detachUnfinishedTotal(buildFluidChart(entries, range, settings), today),
     importedVitals: [
       buildRestingHeartRateChart(entries, range),
       ...hrvMethodSchema.options.map((method) => buildHrvChart(entries, range, method)),
       buildVo2Chart(entries, range),
-      buildStepsChart(stepTotals, range),
+      detachUnfinishedTotal(buildStepsChart(stepTotals, range), today),
     ],
     activity: [
       buildUprightHoursChart(entries, range),
