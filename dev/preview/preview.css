@@ -60,7 +60,7 @@ body #root,
   box-sizing: border-box;
   min-height: 44px;
   max-width: 100%;
-  padding: 0 14px;
+  padding: 0 10px;
   border: 0;
   border-radius: 22px;
 }

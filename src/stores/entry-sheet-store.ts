@@ -13,6 +13,8 @@ export interface EntrySheetRequest {
   medicationId?: string;
   /** The symptom to preselect in a new symptom entry. */
   symptomId?: string;
+  /** Opens a new vitals entry at its HRV and VO2 max fields. */
+  isWearableReading?: boolean;
 }
 
 interface OpenSheet {

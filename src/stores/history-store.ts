@@ -1,4 +1,4 @@
-import { action, computed, makeObservable, observableRef, runInAction } from 'mobx';
+import { action, compareShallow, computed, makeObservable, observableRef, runInAction } from 'mobx';
 
 import type { RootStore } from './root-store';
 import { yieldToEventLoop } from './yield-to-event-loop';
@@ -7,13 +7,16 @@ import { EMPTY_FILTER, type EntryFilter } from '../domain/entries/entry-filter';
 import { buildHistoryRows, type HistoryRow } from '../domain/entries/history-rows';
 import { isDateInRange, type LocalDate } from '../domain/time/local-date';
 
-const BATCH_DAY_COUNT = 7;
+const INITIAL_DAY_COUNT = 7;
+const BATCH_DAY_COUNT = 21;
 const PAGE_ROW_COUNT = 40;
+
+export type HistorySnapshot = Pick<HistoryStore, 'filter' | 'rows' | 'hasUnscannedDays'>;
 
 /** The filtered, paginated rows of History. Reads days in batches, newest first. */
 export class HistoryStore {
   filter: EntryFilter = EMPTY_FILTER;
-  scannedDayCount = BATCH_DAY_COUNT;
+  scannedDayCount = INITIAL_DAY_COUNT;
   private activeScanId = 0;
 
   constructor(private readonly root: Pick<RootStore, 'journal' | 'formatContext'>) {
@@ -21,8 +24,10 @@ export class HistoryStore {
       filter: observableRef,
       scannedDayCount: observableRef,
       candidateDates: computed,
-      dayRowsReader: computed,
-      rows: computed,
+      // Keeps its memoized rows while the tab is hidden and nothing observes them.
+      dayRowsReader: computed({ keepAlive: true }),
+      rows: computed({ equals: compareShallow }),
+      hasUnscannedDays: computed,
       updateFilter: action,
     });
   }
@@ -35,9 +40,13 @@ export class HistoryStore {
     return this.scannedDayCount < this.candidateDates.length;
   }
 
+  createSnapshot(): HistorySnapshot {
+    return { filter: this.filter, rows: this.rows, hasUnscannedDays: this.hasUnscannedDays };
+  }
+
   updateFilter(changes: Partial<EntryFilter>): void {
     this.filter = { ...this.filter, ...changes };
-    this.scannedDayCount = BATCH_DAY_COUNT;
+    this.scannedDayCount = INITIAL_DAY_COUNT;
     void this.scanDays(PAGE_ROW_COUNT);
   }
 

@@ -1,17 +1,16 @@
 import { computed, makeObservable } from 'mobx';
 
-import { DeletedSamplesStore } from './deleted-samples-store';
-import { CheckInStore } from './check-in-store';
-import { DeviceStore } from './device-store';
 import { BackupStore } from './backup-store';
-import { ImportStore } from './import-store';
-import { RestoreStore } from './restore-store';
+import { CheckInStore } from './check-in-store';
+import { DeletedSamplesStore } from './deleted-samples-store';
+import { DeviceStore } from './device-store';
 import { DoseStore } from './dose-store';
 import { EntryActionsStore } from './entry-actions-store';
 import { EntrySheetStore } from './entry-sheet-store';
 import { FeedbackStore } from './feedback-store';
 import { HealthStore } from './health/health-store';
 import { HistoryStore } from './history-store';
+import { ImportStore } from './import-store';
 import { InsightsStore } from './insights-store';
 import { JournalStore } from './journal-store';
 import { NamedListStore, type ItemFields } from './named-list-store';
@@ -19,6 +18,7 @@ import { PersistedValue } from './persisted-value';
 import { RecentEntriesStore } from './recent-entries-store';
 import { ReminderSchedulerStore } from './reminder-scheduler-store';
 import { ReminderStore } from './reminder-store';
+import { RestoreStore } from './restore-store';
 import { SettingsStore } from './settings-store';
 import { StandingTestStore } from './standing-test-store';
 import { StepTotalsStore } from './step-totals-store';
@@ -120,8 +120,7 @@ export class RootStore {
     const medicationNames = new Map(this.medications.value.map(({ id, name }) => [id, name]));
     return {
       locale: this.device.locale,
-      fluidUnit: this.settings.value.fluidUnit,
-      saltUnit: this.settings.value.saltUnit,
+      ...this.settings.units,
       getSymptomName: (symptomId) => symptomNames.get(symptomId) ?? 'Unnamed symptom',
       getMedicationName: (medicationId) =>
         medicationNames.get(medicationId) ?? 'Unnamed medication',

@@ -1,5 +1,8 @@
+import { computedStruct, makeObservable } from 'mobx';
+
 import type { DeviceStore } from './device-store';
 import { PersistedValue } from './persisted-value';
+import type { IntakeUnits } from '../domain/intake/units';
 import type { Settings } from '../domain/settings/settings';
 import type { Repository } from '../storage/repository';
 
@@ -9,6 +12,13 @@ export class SettingsStore extends PersistedValue<Settings> {
     private readonly device: DeviceStore,
   ) {
     super(repository);
+    makeObservable(this, { units: computedStruct });
+  }
+
+  /** Notifies observers only when a unit changes, not on every settings write. */
+  get units(): IntakeUnits {
+    const { fluidUnit, saltUnit } = this.value;
+    return { fluidUnit, saltUnit };
   }
 
   updateSettings(changes: Partial<Settings>): void {

@@ -1,7 +1,7 @@
 /** User-facing messages by field name, in the order in which the form shows the fields. */
 export type ValidationErrors<Values> = Partial<Record<keyof Values, string>>;
 
-export interface InvalidForm<Values> {
+interface InvalidForm<Values> {
   isValid: false;
   errors: ValidationErrors<Values>;
 }

@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '../time/duration';
 import { addDays, getWeekday } from '../time/local-date';
 import {
   getLocalDate,
@@ -5,8 +6,6 @@ import {
   toZonedTimestamp,
   type LocalTime,
 } from '../time/zoned-timestamp';
-
-const DAYS_PER_WEEK = 7;
 
 /** Repeating triggers use the device's local time. `weekday` is 0 for Sunday through 6. */
 export type NotificationTrigger =

@@ -15,7 +15,13 @@ import type { EntrySheetRequest } from '../../stores/entry-sheet-store';
 import { useStores } from '../../stores/store-context';
 import { Sheet } from '../../ui/sheet/sheet';
 
-function EntryForm({ kind, entry, medicationId, symptomId }: EntrySheetRequest): ReactNode {
+function EntryForm({
+  kind,
+  entry,
+  medicationId,
+  symptomId,
+  isWearableReading,
+}: EntrySheetRequest): ReactNode {
   if (entry && hasReadOnlyMeasurements(entry)) return <ImportedEntryForm entry={entry} />;
   switch (kind) {
     case 'symptom':
@@ -26,7 +32,12 @@ function EntryForm({ kind, entry, medicationId, symptomId }: EntrySheetRequest):
         />
       );
     case 'vitals':
-      return <VitalsForm entry={entry?.kind === kind ? entry : undefined} />;
+      return (
+        <VitalsForm
+          isWearableReading={isWearableReading}
+          entry={entry?.kind === kind ? entry : undefined}
+        />
+      );
     case 'medication':
       return (
         <MedicationForm

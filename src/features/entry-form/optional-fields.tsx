@@ -11,6 +11,7 @@ interface OptionalFieldsProps extends PropsWithChildren {
   form: Form<CommonFormValues>;
   /** The inputs among `children`. A value or an error in one of them expands the section. */
   inputs?: readonly InputBinding[];
+  isInitiallyExpanded?: boolean;
 }
 
 /** The collapsed last section of an entry form: `children`, then the note. */
@@ -18,6 +19,7 @@ export function OptionalFields({
   title,
   form,
   inputs = [],
+  isInitiallyExpanded = false,
   children,
 }: OptionalFieldsProps): ReactNode {
   const noteInput = form.bindText('note');
@@ -25,7 +27,7 @@ export function OptionalFields({
   return (
     <Disclosure
       title={title}
-      isInitiallyExpanded={allInputs.some((input) => input.value)}
+      isInitiallyExpanded={isInitiallyExpanded || allInputs.some((input) => input.value)}
       hasError={allInputs.some((input) => input.error)}
     >
       {children}

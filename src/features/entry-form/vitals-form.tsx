@@ -24,8 +24,10 @@ import { Footnote } from '../../ui/footnote';
 
 export const VitalsForm = observer(function VitalsForm({
   entry,
+  isWearableReading,
 }: {
   entry?: VitalsEntry;
+  isWearableReading?: boolean;
 }): ReactNode {
   const { device, recentEntries } = useStores();
   const [lastPosition] = useState(
@@ -39,12 +41,17 @@ export const VitalsForm = observer(function VitalsForm({
   const wearableFields = [form.bindNumber('hrv', HRV_RULE), form.bindNumber('vo2', VO2_RULE)];
   return (
     <EntryFormLayout kind="vitals" entry={entry} form={form}>
-      <ReadingFields form={form} autoFocus={!entry} />
+      <ReadingFields form={form} autoFocus={!entry && !isWearableReading} />
       <PositionChips
         position={form.values.position}
         onChange={(position) => form.setFields({ position })}
       />
-      <OptionalFields title="HRV, VO₂ max and note" form={form} inputs={wearableFields}>
+      <OptionalFields
+        title="HRV, VO₂ max and note"
+        form={form}
+        inputs={wearableFields}
+        isInitiallyExpanded={isWearableReading}
+      >
         <NumberFields fields={wearableFields} />
         {form.values.hrv !== '' && (
           <FieldGroup>

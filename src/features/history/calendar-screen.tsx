@@ -1,6 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CalendarDayEntries } from './calendar-day-entries';
@@ -30,6 +30,8 @@ export const CalendarScreen = observer(function CalendarScreen(): ReactNode {
     selectedDate: today,
     isDayPressed: false,
   });
+  // The month is painted before the selected day's entries render.
+  const listedDate = useDeferredValue<LocalDate | null>(selectedDate, null);
   const hasRoomForEntries = height / fontScale >= MIN_HEIGHT_FOR_ENTRIES;
   // On a narrow window the card extends into the screen margins, to keep each day a full target.
   const cardMargin = Math.min(0, (width - MIN_CARD_WIDTH) / 2 - spacing.lg);
@@ -57,11 +59,11 @@ export const CalendarScreen = observer(function CalendarScreen(): ReactNode {
         <CalendarLegend />
       </Card>
       <ScrollTarget
-        key={selectedDate}
+        key={listedDate}
         isRevealedOnMount={isDayPressed && !hasRoomForEntries}
         style={styles.entries}
       >
-        <CalendarDayEntries date={selectedDate} />
+        {listedDate !== null && <CalendarDayEntries date={listedDate} />}
       </ScrollTarget>
     </StackScreen>
   );

@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HistoryStatus } from './history-status';
 import { CorruptDataBanner } from '../../components/corrupt-data-banner';
 import { DayItemRow } from '../../components/day-item-row';
+import { useDeferredComputation } from '../../components/use-deferred-computation';
 import type { HistoryRow } from '../../domain/entries/history-rows';
 import { formatRelativeDate } from '../../domain/locale/format-date';
 import { useStores } from '../../stores/store-context';
@@ -36,21 +37,23 @@ function renderRow({ item }: { item: HistoryRow }): ReactElement {
   return <HistoryListRow row={item} />;
 }
 
-export const HistoryList = observer(function HistoryList(): ReactNode {
+export function HistoryList(): ReactNode {
   const { history } = useStores();
-  const { filter } = history;
+  const { value: snapshot } = useDeferredComputation(
+    useCallback(() => history.createSnapshot(), [history]),
+  );
+  const filter = snapshot?.filter;
   const listRef = useRef<FlashListRef<HistoryRow>>(null);
-  const previousFilterRef = useRef(filter);
 
   useEffect(() => {
-    if (previousFilterRef.current !== filter) listRef.current?.scrollToTop({ animated: false });
-    previousFilterRef.current = filter;
+    listRef.current?.scrollToTop({ animated: false });
   }, [filter]);
 
+  if (!snapshot) return null;
   return (
     <FlashList
       ref={listRef}
-      data={history.rows}
+      data={snapshot.rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
@@ -62,10 +65,10 @@ export const HistoryList = observer(function HistoryList(): ReactNode {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={<CorruptDataBanner />}
-      ListFooterComponent={<HistoryStatus />}
+      ListFooterComponent={<HistoryStatus {...snapshot} />}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xxl },

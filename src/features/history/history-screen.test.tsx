@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createEntryFixture } from '../../../tests/support/entry-fixtures';
 import { renderApp } from '../../../tests/support/render-app';
+import { settleApp } from '../../../tests/support/settle-app';
 import {
   fillField,
   openTab,
@@ -19,6 +20,12 @@ const NOTE_LABEL = 'Note, Long shower, 8:00 AM';
 
 function renderHistory() {
   return renderApp({ url: '/history', entries: ENTRIES });
+}
+
+async function searchEntries(text) {
+  await pressButton('Search');
+  await fillField('Search entries', text);
+  await settleApp();
 }
 
 /** Fails if more than one entry is listed. */
@@ -67,17 +74,15 @@ test('filters by a custom date range', async () => {
 
 test('filters by search text', async () => {
   await renderHistory();
-  await pressButton('Search');
 
-  await fillField('Search entries', 'shower');
+  await searchEntries('shower');
 
   expect(getOnlyEntryCard()).toHaveAccessibleName(NOTE_LABEL);
 });
 
 test('clears a filter that matches nothing', async () => {
   await renderHistory();
-  await pressButton('Search');
-  await fillField('Search entries', 'migraine');
+  await searchEntries('migraine');
 
   await pressButton('Clear filters');
 
@@ -92,4 +97,14 @@ test('shows an entry that was saved while the tab was hidden', async () => {
   await openTab('History');
 
   expect(screen.getByRole('button', { name: '250 ml, 9:41 AM' })).toBeOnTheScreen();
+});
+
+test('does not recompute its rows after a save while the tab is hidden', async () => {
+  const app = await renderHistory();
+  await openTab('Today');
+  const snapshotSpy = jest.spyOn(app.stores.history, 'createSnapshot');
+
+  await pressButton('250 ml, add fluid');
+
+  expect(snapshotSpy).not.toHaveBeenCalled();
 });

@@ -1,27 +1,25 @@
 import { useRouter } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
 import { EMPTY_FILTER, isFilterActive } from '../../domain/entries/entry-filter';
+import type { HistorySnapshot } from '../../stores/history-store';
 import { useStores } from '../../stores/store-context';
 import { EmptyState } from '../../ui/empty-state';
 import { LoadingIndicator } from '../../ui/loading-indicator';
 
 /** The end of the list: a loading indicator, an empty state or nothing. */
-export const HistoryStatus = observer(function HistoryStatus(): ReactNode {
+export function HistoryStatus({ filter, rows, hasUnscannedDays }: HistorySnapshot): ReactNode {
   const router = useRouter();
   const { history } = useStores();
-  if (history.hasUnscannedDays) return <LoadingIndicator label="Looking through earlier days" />;
-  if (history.rows.length > 0) return null;
-  if (isFilterActive(history.filter)) {
+  if (hasUnscannedDays) return <LoadingIndicator label="Looking through earlier days" />;
+  if (rows.length > 0) return null;
+  if (isFilterActive(filter)) {
     return (
       <EmptyState
         icon={SearchX}
         title="No entries match"
-        message={
-          history.filter.searchText ? 'Try another word, or fewer filters.' : 'Try fewer filters.'
-        }
+        message={filter.searchText ? 'Try another word, or fewer filters.' : 'Try fewer filters.'}
         action={{ title: 'Clear filters', onPress: () => history.updateFilter(EMPTY_FILTER) }}
       />
     );
@@ -33,4 +31,4 @@ export const HistoryStatus = observer(function HistoryStatus(): ReactNode {
       action={{ title: 'Go to Today', onPress: () => router.navigate('/') }}
     />
   );
-});
+}

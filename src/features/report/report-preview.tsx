@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 
 import { ReportSections } from './report-sections';
-import { useReport } from './use-report';
+import { useDeferredComputation } from '../../components/use-deferred-computation';
 import type { ReportStore } from '../../stores/report-store';
 import { Card } from '../../ui/card';
 import { LoadingIndicator } from '../../ui/loading-indicator';
@@ -13,7 +13,9 @@ export const ReportPreview = observer(function ReportPreview({
 }: {
   store: ReportStore;
 }): ReactNode {
-  const { report, isPending } = useReport(store);
+  const { value: report, isPending } = useDeferredComputation(
+    useCallback(() => (store.rangeError ? undefined : store.computeReport()), [store]),
+  );
   if (store.rangeError) return null;
   const isOutdated = isPending && report !== undefined;
   return (

@@ -41,6 +41,17 @@ test('offers to change a target that is set', async () => {
   ).toBeOnTheScreen();
 });
 
+test('does not re-render an unrelated card after a save', async () => {
+  const app = await renderApp({ entries: [createEntryFixture('symptom')] });
+  // A symptom card looks up its name on each render.
+  const nameSpy = jest.spyOn(app.stores.formatContext, 'getSymptomName');
+
+  await pressButton('250 ml, add fluid');
+
+  expect(app.stores.formatContext.getSymptomName).toBe(nameSpy);
+  expect(nameSpy).not.toHaveBeenCalled();
+});
+
 test('announces the toast', async () => {
   await renderApp();
 

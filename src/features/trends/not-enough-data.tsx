@@ -22,11 +22,12 @@ export const NotEnoughData = observer(function NotEnoughData({
   const { device, entrySheet } = useStores();
   const { openNewEntry } = useEntryNavigation();
   const isStacked = useIsStackedLayout();
-  const { tone, entryKind } = TREND_APPEARANCES[trend.id];
+  const { tone, entryKind, isWearableReading } = TREND_APPEARANCES[trend.id];
   const details = formatInsufficientData(trend.charts, device.today, device.locale);
 
   function openForm(kind: EntryKind): void {
     if (kind === 'symptom') entrySheet.openSheet({ kind, symptomId: trend.symptomId });
+    else if (isWearableReading) entrySheet.openSheet({ kind: 'vitals', isWearableReading });
     else openNewEntry(kind);
   }
 

@@ -14,6 +14,8 @@ import type { IconAppearance } from '../../ui/icon-tile';
 interface TrendAppearance extends IconAppearance {
   /** The kind of entry that adds a value. Absent if values can only be imported. */
   entryKind?: EntryKind;
+  /** The value belongs to the collapsed section of the vitals form. */
+  isWearableReading?: boolean;
 }
 
 function createKindAppearance(entryKind: EntryKind): TrendAppearance {
@@ -31,7 +33,7 @@ export const TREND_APPEARANCES: Record<TrendId, TrendAppearance> = {
   exercise: createKindAppearance('exercise'),
   steps: KIND_APPEARANCES.exercise,
   restingHeartRate: HEALTH_APPEARANCE,
-  sdnn: { ...createKindAppearance('vitals'), icon: Activity },
-  rmssd: { ...createKindAppearance('vitals'), icon: Activity },
-  vo2: { ...createKindAppearance('vitals'), icon: Wind },
+  sdnn: { ...createKindAppearance('vitals'), icon: Activity, isWearableReading: true },
+  rmssd: { ...createKindAppearance('vitals'), icon: Activity, isWearableReading: true },
+  vo2: { ...createKindAppearance('vitals'), icon: Wind, isWearableReading: true },
 };

@@ -145,6 +145,14 @@ describe('not enough data', () => {
 
     expect(screen.getByRole('radio', { name: 'Dizziness' })).toBeChecked();
   });
+
+  test('opens the vitals form with the VO₂ max field visible', async () => {
+    await renderTrends([]);
+
+    await pressButton('Log VO₂ max');
+
+    expect(screen.getByLabelText('VO₂ max, ml/kg/min')).toBeOnTheScreen();
+  });
 });
 
 describe('a save while Trends is a hidden tab', () => {

@@ -1,14 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { InsightsCard } from './insights-card';
 import { TrendCard } from './trend-card';
 import { TrendsHeader } from './trends-header';
 import { TrendsStatus } from './trends-status';
-import { useTrends } from './use-trends';
 import { CorruptDataBanner } from '../../components/corrupt-data-banner';
+import { useDeferredComputation } from '../../components/use-deferred-computation';
 import type { Trend } from '../../domain/trends/build-trends';
+import { useStores } from '../../stores/store-context';
 import { ScreenFrame } from '../../ui/screen/screen-frame';
 import { spacing } from '../../ui/tokens';
 import { useIsStackedLayout } from '../../ui/use-is-stacked-layout';
@@ -22,7 +23,10 @@ function getTrendId(trend: Trend): string {
 }
 
 export function TrendsScreen(): ReactNode {
-  const trends = useTrends();
+  const trendsStore = useStores().trends;
+  const { value: trends } = useDeferredComputation(
+    useCallback(() => trendsStore.computeTrends(), [trendsStore]),
+  );
   // Under large text, a pinned header would cover a third of the screen.
   const isHeaderPinned = !useIsStackedLayout();
   return (
