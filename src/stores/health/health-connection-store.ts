@@ -2,6 +2,10 @@ import type { HealthConnection } from '../../domain/health/health-connection';
 import { PersistedValue } from '../persisted-value';
 
 export class HealthConnectionStore extends PersistedValue<HealthConnection> {
+  get hasEverConnected(): boolean {
+    return this.value.importStartMs > 0;
+  }
+
   updateConnection(changes: Partial<HealthConnection>): void {
     this.setValue({ ...this.value, ...changes });
   }

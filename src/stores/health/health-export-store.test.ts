@@ -1,6 +1,10 @@
 import { createTestStores } from '../../../tests/support/create-test-stores';
 import { createEntryFixture } from '../../../tests/support/entry-fixtures';
-import { createConnectedStores, listAllEntries } from '../../../tests/support/health-fixtures';
+import {
+  connectHealth,
+  createConnectedStores,
+  listAllEntries,
+} from '../../../tests/support/health-fixtures';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/time/duration';
 
 const ENTRY = createEntryFixture('vitals', { heartRate: 112 });
@@ -8,7 +12,8 @@ const ENTRY_MS = Date.parse(ENTRY.occurredAt);
 
 async function createExportContext(deviceState = {}) {
   const context = await createConnectedStores([], deviceState);
-  const { journal } = context.stores;
+  const { stores, services } = context;
+  const { journal } = stores;
   return {
     ...context,
     listReadings: () => context.health.database.value.readings,
@@ -16,6 +21,12 @@ async function createExportContext(deviceState = {}) {
       journal.saveEntry(entry);
       await jest.advanceTimersByTimeAsync(0);
     },
+    async disconnectProvider() {
+      const disconnection = stores.health.confirmAndDisconnectProvider();
+      services.dialogs.pressButton('Disconnect');
+      await disconnection;
+    },
+    reconnectProvider: () => connectHealth(stores, services, { isWriteFailing: false }),
     async deleteEntry(entry) {
       journal.deleteEntry(entry);
       await jest.advanceTimersByTimeAsync(0);
@@ -68,15 +79,6 @@ describe('written values', () => {
     const { saveEntry, listReadings } = await createExportContext();
 
     await saveEntry({ ...ENTRY, ...fields });
-
-    expect(listReadings()).toEqual([]);
-  });
-
-  test('does not write while disconnected', async () => {
-    const { stores, saveEntry, listReadings } = await createExportContext();
-    stores.health.connection.updateConnection({ isEnabled: false });
-
-    await saveEntry(ENTRY);
 
     expect(listReadings()).toEqual([]);
   });
@@ -161,6 +163,82 @@ describe('edit, delete and undo', () => {
   });
 });
 
+describe('disconnection', () => {
+  /** The store holds the reading of ENTRY. */
+  async function createDisconnectedContext() {
+    const context = await createExportContext();
+    await context.saveEntry(ENTRY);
+    await context.disconnectProvider();
+    return context;
+  }
+
+  test('never writes an entry that was added while disconnected', async () => {
+    const { saveEntry, reconnectProvider, listReadings } = await createDisconnectedContext();
+    await saveEntry(createEntryFixture('vitals', { heartRate: 80 }));
+
+    await reconnectProvider();
+
+    expect(listReadings()).toMatchObject([{ heartRate: 112 }]);
+  });
+
+  test('does not write an edit while disconnected', async () => {
+    const { saveEntry, listReadings } = await createDisconnectedContext();
+
+    await saveEntry({ ...ENTRY, heartRate: 121 });
+
+    expect(listReadings()).toMatchObject([{ heartRate: 112 }]);
+  });
+
+  test('writes an edit at the next connection', async () => {
+    const { saveEntry, reconnectProvider, listReadings } = await createDisconnectedContext();
+    await saveEntry({ ...ENTRY, heartRate: 121 });
+
+    await reconnectProvider();
+
+    expect(listReadings()).toMatchObject([{ heartRate: 121 }]);
+  });
+
+  test('applies a deletion at the next connection', async () => {
+    const { deleteEntry, reconnectProvider, listReadings } = await createDisconnectedContext();
+    await deleteEntry(ENTRY);
+
+    await reconnectProvider();
+
+    expect(listReadings()).toEqual([]);
+  });
+
+  test('keeps the reading of an undone deletion at the next connection', async () => {
+    const { saveEntry, deleteEntry, reconnectProvider, listReadings } =
+      await createDisconnectedContext();
+    await deleteEntry(ENTRY);
+    await saveEntry(ENTRY);
+
+    await reconnectProvider();
+
+    expect(listReadings()).toMatchObject([{ heartRate: 112 }]);
+  });
+
+  test('retries a failed write at the next connection', async () => {
+    const { saveEntry, disconnectProvider, reconnectProvider, listReadings } =
+      await createExportContext({ isWriteFailing: true });
+    await saveEntry(ENTRY);
+    await disconnectProvider();
+
+    await reconnectProvider();
+
+    expect(listReadings()).toMatchObject([{ heartRate: 112 }]);
+  });
+
+  test('queues no edit before the first connection', () => {
+    const { journal, health } = createTestStores().stores;
+    journal.saveEntry(ENTRY);
+
+    journal.saveEntry({ ...ENTRY, heartRate: 121 });
+
+    expect(health.exporter.pendingWrites).toEqual([]);
+  });
+});
+
 describe('failures', () => {
   test('saves the entry if the write fails', async () => {
     const { stores, saveEntry } = await createExportContext({ isWriteFailing: true });
@@ -202,6 +280,17 @@ describe('failures', () => {
     await sync.runSync();
 
     expect(saveReading).toHaveBeenCalledTimes(1);
+  });
+
+  test('deletes the previous value of an edit that the store rejected', async () => {
+    const { saveEntry, listReadings } = await createExportContext({
+      providerName: 'Health Connect',
+    });
+    await saveEntry({ ...ENTRY, systolic: 120, diastolic: 110 });
+
+    await saveEntry({ ...ENTRY, systolic: 210, diastolic: 110 });
+
+    expect(listReadings()).toMatchObject([{ type: 'heartRate' }]);
   });
 
   test('retries a write whose response never arrived', async () => {

@@ -1,12 +1,16 @@
+import type { HealthConnectionStore } from './health-connection-store';
 import { waitWithTimeout } from './wait-with-timeout';
 import {
   enqueueChanges,
+  listReadingChanges,
   type ExportQueue,
   type PendingWrite,
   type ReadingChange,
 } from '../../domain/health/export-queue';
+import type { HealthReading } from '../../domain/health/health-reading';
 import { RejectedReadingError } from '../../services/health-service';
 import { createExportQueueRepository } from '../../storage/health-repositories';
+import type { EntryChange } from '../journal-store';
 import { PersistedValue } from '../persisted-value';
 import type { RootStore } from '../root-store';
 
@@ -21,7 +25,10 @@ export class HealthExportStore {
   private readonly disposal = new AbortController();
   private lastFlush = Promise.resolve(true);
 
-  constructor(private readonly root: Pick<RootStore, 'services' | 'storageStatus'>) {
+  constructor(
+    private readonly root: Pick<RootStore, 'services' | 'storageStatus'>,
+    private readonly connection: HealthConnectionStore,
+  ) {
     this.queue = new PersistedValue(createExportQueueRepository(root.storageStatus.storage));
   }
 
@@ -29,8 +36,15 @@ export class HealthExportStore {
     return this.queue.value.writes;
   }
 
-  /** Returns before the health store is called. Throws if the queue cannot be saved. */
-  exportChanges(changes: readonly ReadingChange[]): void {
+  /**
+   * Returns before the health store is called. Throws if the queue cannot be saved. After a
+   * disconnection, only an edit, a deletion or its undo is queued, for the next connection.
+   */
+  handleEntryChange({ previousEntry, entry }: EntryChange): void {
+    const changes = listReadingChanges(previousEntry, entry);
+    if (changes.length === 0 || !this.connection.hasEverConnected) return;
+    const isNewEntry = !previousEntry && !changes.some((change) => this.hasPendingWrite(change));
+    if (isNewEntry && !this.isEnabled) return;
     const nowMs = this.root.services.clock.getEpochMs();
     this.queue.setValue(enqueueChanges(this.queue.value, changes, nowMs));
     void this.flushQueue();
@@ -47,18 +61,30 @@ export class HealthExportStore {
     return this.lastFlush;
   }
 
-  clearQueue(): void {
-    this.removeWrites(this.pendingWrites);
-  }
-
   dispose(): void {
     this.disposal.abort();
   }
 
+  private get isEnabled(): boolean {
+    return this.connection.value.isEnabled;
+  }
+
+  private hasPendingWrite({ reading }: ReadingChange): boolean {
+    return this.pendingWrites.some((write) => write.reading.syncId === reading.syncId);
+  }
+
+  /** False if `write` was replaced or the user disconnected while an earlier write was awaited. */
+  private isSendable(write: PendingWrite): boolean {
+    // Health Connect rejects a future time, which a standing test entered without the timer has.
+    const isDue =
+      write.operation === 'delete' ||
+      write.reading.measuredAtMs <= this.root.services.clock.getEpochMs();
+    return isDue && this.isEnabled && this.pendingWrites.includes(write);
+  }
+
   private async sendPendingWrites(): Promise<boolean> {
-    if (this.pendingWrites.length === 0) return true;
-    const { health, clock } = this.root.services;
-    const { writableTypes } = await this.awaitResponse(health.getAccess());
+    if (!this.isEnabled || this.pendingWrites.length === 0) return true;
+    const { writableTypes } = await this.awaitResponse(this.root.services.health.getAccess());
     const isPermitted = (write: PendingWrite): boolean =>
       writableTypes.includes(write.reading.type);
     this.removeWrites(
@@ -69,10 +95,7 @@ export class HealthExportStore {
 
     let isComplete = true;
     for (const write of this.pendingWrites.filter(isPermitted)) {
-      // Health Connect rejects a future time, which a standing test entered without the timer has.
-      const isDue =
-        write.operation === 'delete' || write.reading.measuredAtMs <= clock.getEpochMs();
-      if (!isDue || !this.pendingWrites.includes(write)) continue;
+      if (!this.isSendable(write)) continue;
       if (await this.sendWrite(write)) this.removeWrites([write]);
       else isComplete = false;
     }
@@ -84,13 +107,25 @@ export class HealthExportStore {
     const { health, crashReporter } = this.root.services;
     try {
       await this.awaitResponse(
-        operation === 'save' ? health.saveReading(reading, version) : health.deleteReading(reading),
+        operation === 'save' ? this.saveReading(reading, version) : health.deleteReading(reading),
       );
       return true;
     } catch (error) {
       this.disposal.signal.throwIfAborted();
       crashReporter.recordError(error);
-      return error instanceof RejectedReadingError;
+      return false;
+    }
+  }
+
+  private async saveReading(reading: HealthReading, version: number): Promise<void> {
+    const { health, crashReporter } = this.root.services;
+    try {
+      await health.saveReading(reading, version);
+    } catch (error) {
+      if (!(error instanceof RejectedReadingError)) throw error;
+      crashReporter.recordError(error);
+      // If this was an edit, the store still holds the value that the user corrected.
+      await health.deleteReading(reading);
     }
   }
 

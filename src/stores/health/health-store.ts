@@ -5,7 +5,6 @@ import { HealthExportStore } from './health-export-store';
 import { HealthSyncStore } from './health-sync-store';
 import { ImportedEntriesStore } from './imported-entries-store';
 import { LatestVitalsStore } from './latest-vitals-store';
-import { listReadingChanges } from '../../domain/health/export-queue';
 import {
   findAccessWarning,
   IMPORT_DAY_COUNT,
@@ -40,7 +39,7 @@ export class HealthStore {
     this.connection = new HealthConnectionStore(createHealthConnectionRepository(storage));
     this.latestVitals = new LatestVitalsStore(root);
     this.importedEntries = new ImportedEntriesStore(root, this.latestVitals);
-    this.exporter = new HealthExportStore(root);
+    this.exporter = new HealthExportStore(root, this.connection);
     this.sync = new HealthSyncStore(root, this.connection, this.importedEntries, this.exporter);
     makeObservable(this, { availability: observableRef, isConnecting: observableRef });
     root.journal.addChangeListener((change) => this.handleEntryChange(change));
@@ -115,10 +114,20 @@ export class HealthStore {
     if (!isConfirmed) return false;
     return feedback.attemptWrite(() => {
       this.sync.cancelSync();
-      this.exporter.clearQueue();
       this.connection.updateConnection({ isEnabled: false });
       feedback.showSuccess(`${name} disconnected`);
     });
+  }
+
+  /**
+   * A watch replaces the current day's resting heart rate, so a backup can hold a sample that no
+   * longer exists. HealthKit repeats recent deletions in a read without an anchor.
+   */
+  handleRestore(): void {
+    if (this.connection.value.anchors.restingHeartRate === undefined) return;
+    this.sync.cancelSync();
+    this.connection.saveAnchors({ restingHeartRate: undefined }, false);
+    if (this.isConnected) void this.sync.runSync();
   }
 
   /** Shows the system prompt if it is unanswered, and otherwise opens the provider's app. */
@@ -152,9 +161,7 @@ export class HealthStore {
   private handleEntryChange(change: EntryChange): void {
     try {
       this.importedEntries.handleEntryChange(change);
-      const readingChanges = listReadingChanges(change.previousEntry, change.entry);
-      if (readingChanges.length > 0 && this.isConnected)
-        this.exporter.exportChanges(readingChanges);
+      this.exporter.handleEntryChange(change);
     } catch (error) {
       this.root.services.crashReporter.recordError(error);
     }
