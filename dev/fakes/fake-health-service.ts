@@ -103,7 +103,9 @@ export class FakeHealthService implements HealthService {
     );
     const changes = unreadChanges.slice(0, pageSize);
     return {
-      samples: changes.flatMap(({ sample }) => (sample && sample.startMs >= startMs ? sample : [])),
+      samples: changes.flatMap(({ sample }) =>
+        sample && sample.measuredAtMs >= startMs ? sample : [],
+      ),
       deletedSampleIds: changes.filter((change) => !change.sample).map((change) => change.id),
       anchor: changes.at(-1)?.sequenceNumber.toString() ?? anchor,
       hasMore: unreadChanges.length > pageSize,

@@ -56,11 +56,11 @@ export function simulateWatch(
     drawMeasurements(day, health.provider, random).map(([time, measurement]) => ({
       ...measurement,
       id: `${day.date}/${measurement.type}`,
-      startMs: Date.parse(`${day.date}T${time}:00${day.utcOffset}`),
+      measuredAtMs: Date.parse(`${day.date}T${time}:00${day.utcOffset}`),
     })),
   );
   return {
-    samples: samples.filter((sample) => sample.startMs <= nowMs),
+    samples: samples.filter((sample) => sample.measuredAtMs <= nowMs),
     dailySteps: days.map((day) => drawDailySteps(day, random)),
   };
 }
@@ -78,7 +78,7 @@ export function writeWatchHistory(services: FakeServices): void {
 
 export function addHrvSample({ health, clock }: FakeServices): void {
   const measurement = createHrvMeasurement(42, health.provider);
-  health.addSamples([{ ...measurement, id: createRandomId(), startMs: clock.getEpochMs() }]);
+  health.addSamples([{ ...measurement, id: createRandomId(), measuredAtMs: clock.getEpochMs() }]);
 }
 
 /** Deletes the newest resting heart rate and adds a revised estimate, as an Apple Watch does. */
@@ -88,6 +88,6 @@ export function replaceRestingHeartRate({ health, clock }: FakeServices): void {
   )?.sample;
   if (previousSample) health.deleteSample(previousSample);
   const value = previousSample?.type === 'restingHeartRate' ? previousSample.value + 1 : 68;
-  const startMs = previousSample?.startMs ?? clock.getEpochMs();
-  health.addSamples([{ type: 'restingHeartRate', id: createRandomId(), startMs, value }]);
+  const measuredAtMs = previousSample?.measuredAtMs ?? clock.getEpochMs();
+  health.addSamples([{ type: 'restingHeartRate', id: createRandomId(), measuredAtMs, value }]);
 }

@@ -17,11 +17,10 @@ export function createSampleFixture(
   type: HealthSample['type'],
   { time = '2027-01-09T07:10:00-08:00', ...overrides } = {},
 ) {
-  const startMs = Date.parse(time);
   return {
     type,
     id: createRandomId(),
-    startMs,
+    measuredAtMs: Date.parse(time),
     ...DEFAULT_MEASUREMENTS[type],
     ...overrides,
   } as HealthSample;

@@ -17,4 +17,4 @@ export type SampleMeasurement =
   | { type: 'workout'; activity: string; durationSeconds: number };
 
 /** A record of the health store, in the journal's units. Its values are not validated yet. */
-export type HealthSample = SampleMeasurement & { id: string; startMs: number };
+export type HealthSample = SampleMeasurement & { id: string; measuredAtMs: number };

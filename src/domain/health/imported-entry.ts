@@ -50,12 +50,12 @@ export function convertSample(
   sample: HealthSample,
   { sourceName, timeZone, importedAt }: ImportContext,
 ): ImportedEntry | undefined {
-  if (!Number.isFinite(sample.startMs)) return undefined;
+  if (!Number.isFinite(sample.measuredAtMs)) return undefined;
   const { data: entry } = entrySchema.safeParse({
     ...toEntryFields(sample),
     id: deriveId(`healthSample/${sample.id}`),
     healthSampleId: sample.id,
-    occurredAt: toZonedTimestamp(sample.startMs, timeZone),
+    occurredAt: toZonedTimestamp(sample.measuredAtMs, timeZone),
     note: '',
     source: 'health',
     sourceName,

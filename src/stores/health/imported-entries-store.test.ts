@@ -13,6 +13,19 @@ import { MS_PER_DAY } from '../../domain/time/duration';
 const HRV = createSampleFixture('hrv');
 const YESTERDAY_NOON = '2027-01-08T12:00:00-08:00';
 
+function createBackup(stores) {
+  return {
+    entries: listAllEntries(stores),
+    settings: stores.settings.value,
+    symptoms: [],
+    medications: [],
+    presets: [],
+    reminders: [],
+    stepTotals: [],
+    deletedHealthSampleIds: [],
+  };
+}
+
 describe('conversion', () => {
   test.each([
     ['hrv', { value: 42.349 }, { kind: 'vitals', hrv: 42.3, hrvMethod: 'sdnn' }],
@@ -52,8 +65,11 @@ describe('conversion', () => {
 
   test('imports the last 90 days and nothing older', async () => {
     const { stores } = await createConnectedStores([
-      createSampleFixture('hrv', { id: 'older', startMs: Date.now() - 90 * MS_PER_DAY - 1 }),
-      createSampleFixture('hrv', { id: 'oldest-included', startMs: Date.now() - 90 * MS_PER_DAY }),
+      createSampleFixture('hrv', { id: 'older', measuredAtMs: Date.now() - 90 * MS_PER_DAY - 1 }),
+      createSampleFixture('hrv', {
+        id: 'oldest-included',
+        measuredAtMs: Date.now() - 90 * MS_PER_DAY,
+      }),
     ]);
 
     expect(listAllEntries(stores)).toMatchObject([{ healthSampleId: 'oldest-included' }]);
@@ -71,6 +87,21 @@ describe('changes in the health store', () => {
 
     await sync.runSync();
 
+    expect(listAllEntries(stores)).toMatchObject([{ restingHeartRate: 71 }]);
+  });
+
+  test('removes a restored resting heart rate that the watch has since replaced', async () => {
+    const sample = createSampleFixture('restingHeartRate', { value: 68 });
+    const { stores, health, sync } = await createConnectedStores([sample]);
+    const backup = createBackup(stores);
+    health.deleteSample(sample);
+    health.addSamples([createSampleFixture('restingHeartRate', { value: 71 })]);
+    await sync.runSync();
+
+    void stores.restore.restoreBackup(backup).then(() => stores.health.handleRestore());
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(stores.restore.state).toMatchObject({ status: 'done' });
     expect(listAllEntries(stores)).toMatchObject([{ restingHeartRate: 71 }]);
   });
 
@@ -107,7 +138,7 @@ describe('changes in the health store', () => {
 
   test('moves the entry of a sample whose time changed to another month', async () => {
     const { stores, health, sync } = await createConnectedStores([HRV]);
-    health.addSamples([{ ...HRV, startMs: Date.parse('2026-12-20T12:00:00-08:00') }]);
+    health.addSamples([{ ...HRV, measuredAtMs: Date.parse('2026-12-20T12:00:00-08:00') }]);
 
     await sync.runSync();
 
@@ -187,7 +218,7 @@ async function replayChanges(services, changes) {
     const sample = createSampleFixture('hrv', {
       id,
       value,
-      startMs: Date.now() - ageDays * MS_PER_DAY,
+      measuredAtMs: Date.now() - ageDays * MS_PER_DAY,
     });
     if (value === null) services.health.deleteSample(sample);
     else services.health.addSamples([sample]);

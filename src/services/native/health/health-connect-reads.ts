@@ -9,6 +9,7 @@ import {
 import { z } from 'zod';
 
 import { getApplicationId } from './application-id';
+import { isInvalidArgumentError } from './health-connect-errors';
 import { formatActivityName } from '../../../domain/health/activity-name';
 import type { HealthSample, ReadType } from '../../../domain/health/health-sample';
 import { MS_PER_SECOND } from '../../../domain/time/duration';
@@ -56,19 +57,25 @@ function toSample(record: ReadRecord): HealthSample | undefined {
   const id = record.metadata?.id;
   if (id === undefined) return undefined;
   if ('exerciseType' in record) {
-    const startMs = Date.parse(record.startTime);
-    const durationSeconds = (Date.parse(record.endTime) - startMs) / MS_PER_SECOND;
+    const measuredAtMs = Date.parse(record.startTime);
+    const durationSeconds = (Date.parse(record.endTime) - measuredAtMs) / MS_PER_SECOND;
     const activity = formatActivityName(EXERCISE_CONSTANT_NAMES.get(record.exerciseType));
-    return { id, startMs, type: 'workout', activity, durationSeconds };
+    return { id, measuredAtMs, type: 'workout', activity, durationSeconds };
   }
   if (!('time' in record)) return undefined;
-  const startMs = Date.parse(record.time);
+  const measuredAtMs = Date.parse(record.time);
   if ('beatsPerMinute' in record)
-    return { id, startMs, type: 'restingHeartRate', value: record.beatsPerMinute };
+    return { id, measuredAtMs, type: 'restingHeartRate', value: record.beatsPerMinute };
   if ('heartRateVariabilityMillis' in record)
-    return { id, startMs, type: 'hrv', value: record.heartRateVariabilityMillis, method: 'rmssd' };
+    return {
+      id,
+      measuredAtMs,
+      type: 'hrv',
+      value: record.heartRateVariabilityMillis,
+      method: 'rmssd',
+    };
   if ('vo2MillilitersPerMinuteKilogram' in record)
-    return { id, startMs, type: 'vo2', value: record.vo2MillilitersPerMinuteKilogram };
+    return { id, measuredAtMs, type: 'vo2', value: record.vo2MillilitersPerMinuteKilogram };
   return undefined;
 }
 
@@ -77,7 +84,7 @@ function toSamples(records: readonly ReadRecord[], startMs: number): HealthSampl
   return records
     .filter((record) => record.metadata?.dataOrigin !== applicationId)
     .flatMap((record) => toSample(record) ?? [])
-    .filter((sample) => sample.startMs >= startMs);
+    .filter((sample) => sample.measuredAtMs >= startMs);
 }
 
 async function readBackfillPage(
@@ -105,11 +112,11 @@ async function startBackfill(recordType: RecordType, startMs: number): Promise<S
   return readBackfillPage(recordType, startMs, { changesToken: nextChangesToken });
 }
 
-export async function readSamplePage({ type, startMs, anchor }: SampleQuery): Promise<SamplePage> {
-  const recordType = READ_RECORD_TYPES[type];
-  if (!recordType) throw new Error(`Health Connect has no record type for sample type "${type}"`);
-  if (anchor === undefined) return startBackfill(recordType, startMs);
-  const cursor = cursorSchema.parse(JSON.parse(anchor));
+async function readNextPage(
+  recordType: RecordType,
+  startMs: number,
+  cursor: Cursor,
+): Promise<SamplePage> {
   if (cursor.pageToken) return readBackfillPage(recordType, startMs, cursor);
 
   const changes = await getChanges({ changesToken: cursor.changesToken });
@@ -121,6 +128,19 @@ export async function readSamplePage({ type, startMs, anchor }: SampleQuery): Pr
     anchor: JSON.stringify({ changesToken: changes.nextChangesToken } satisfies Cursor),
     hasMore: changes.hasMore,
   };
+}
+
+export async function readSamplePage({ type, startMs, anchor }: SampleQuery): Promise<SamplePage> {
+  const recordType = READ_RECORD_TYPES[type];
+  if (!recordType) throw new Error(`Health Connect has no record type for sample type "${type}"`);
+  if (anchor === undefined) return startBackfill(recordType, startMs);
+  try {
+    return await readNextPage(recordType, startMs, cursorSchema.parse(JSON.parse(anchor)));
+  } catch (error) {
+    // A device transfer copies tokens that the new phone's database did not issue.
+    if (isInvalidArgumentError(error)) return startBackfill(recordType, startMs);
+    throw error;
+  }
 }
 
 /** An aggregate counts steps once where several apps recorded them. */

@@ -95,7 +95,7 @@ describe('reading', () => {
     const { samples } = await readPage(type);
 
     expect(samples).toEqual([
-      { type, id: metadata.id, startMs: Date.parse(TIME), ...expectedFields },
+      { type, id: metadata.id, measuredAtMs: Date.parse(TIME), ...expectedFields },
     ]);
   });
 
@@ -158,6 +158,22 @@ describe('reading', () => {
     });
 
     expect((await readPage('hrv', anchor)).samples).toHaveLength(1);
+  });
+
+  test('repeats the backfill if the store rejects the changes token', async () => {
+    const { anchor } = await readPage('hrv');
+    healthConnectMock.getChanges.mockRejectedValueOnce(
+      createNativeError('ARGUMENT_VALIDATION_ERROR'),
+    );
+
+    expect((await readPage('hrv', anchor)).samples).toHaveLength(1);
+  });
+
+  test('forwards any other read error', async () => {
+    const { anchor } = await readPage('hrv');
+    healthConnectMock.getChanges.mockRejectedValueOnce(createNativeError('IO_EXCEPTION'));
+
+    await expect(readPage('hrv', anchor)).rejects.toMatchObject({ code: 'IO_EXCEPTION' });
   });
 
   test('dates a step total by its local start time', async () => {

@@ -9,6 +9,7 @@ import {
 } from 'react-native-health-connect';
 
 import { getApplicationId } from './application-id';
+import { isInvalidArgumentError } from './health-connect-errors';
 import type { HealthReading } from '../../../domain/health/health-reading';
 import { MS_PER_SECOND } from '../../../domain/time/duration';
 import { toUtcTimestamp } from '../../../domain/time/zoned-timestamp';
@@ -53,9 +54,7 @@ export async function saveReading(reading: HealthReading, version: number): Prom
     await insertRecords([toRecord(reading, version)]);
   } catch (error) {
     // Older releases of Health Connect reject a systolic value above 200, which the journal accepts.
-    const isRejected =
-      error instanceof Error && 'code' in error && error.code === 'ARGUMENT_VALIDATION_ERROR';
-    throw isRejected ? new RejectedReadingError(reading, error) : error;
+    throw isInvalidArgumentError(error) ? new RejectedReadingError(reading, error) : error;
   }
 }
 

@@ -16,6 +16,7 @@ import type {
   HealthSample,
   ReadType,
   SampleMeasurement,
+  SampleType,
 } from '../../../domain/health/health-sample';
 import { getLocalDate, toZonedTimestamp } from '../../../domain/time/zoned-timestamp';
 import {
@@ -57,7 +58,15 @@ interface AnchoredResponse<Sample> {
   newAnchor: string;
 }
 
-function toSamplePage<Sample extends Pick<BaseSample, 'uuid' | 'startDate'>>(
+type TimedSample = Pick<BaseSample, 'uuid' | 'startDate' | 'endDate'>;
+
+/** A resting heart rate spans up to a day, and either end can lie in an adjacent day. */
+function getMeasuredAtMs(type: SampleType, { startDate, endDate }: TimedSample): number {
+  if (type !== 'restingHeartRate') return startDate.getTime();
+  return Math.round((startDate.getTime() + endDate.getTime()) / 2);
+}
+
+function toSamplePage<Sample extends TimedSample>(
   query: SampleQuery,
   { samples, deletedSamples, newAnchor }: AnchoredResponse<Sample>,
   getMeasurement: (sample: Sample) => SampleMeasurement,
@@ -67,7 +76,7 @@ function toSamplePage<Sample extends Pick<BaseSample, 'uuid' | 'startDate'>>(
     samples: samples.map((sample): HealthSample => ({
       ...getMeasurement(sample),
       id: sample.uuid,
-      startMs: sample.startDate.getTime(),
+      measuredAtMs: getMeasuredAtMs(query.type, sample),
     })),
     deletedSampleIds: deletedSamples.map((sample) => sample.uuid),
     // A denied read is empty too, and its anchor could skip the samples that a later grant reveals.

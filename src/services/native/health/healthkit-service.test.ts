@@ -79,14 +79,14 @@ describe('authorization', () => {
 describe('reading', () => {
   test.each([
     ['hrv', HRV_SAMPLE, { value: 42, method: 'sdnn' }],
-    ['restingHeartRate', RESTING_HEART_RATE_SAMPLE, { value: 68 }],
+    ['restingHeartRate', RESTING_HEART_RATE_SAMPLE, { value: 68, measuredAtMs: TIME_MS + 30_000 }],
     ['vo2', VO2_SAMPLE, { value: 31.5 }],
     ['ecgClass', ECG_SAMPLE, { classification: 'Sinus Rhythm' }],
     ['workout', WORKOUT_SAMPLE, { activity: 'Tai chi', durationSeconds: 900 }],
   ])('maps a sample of type %s', async (type, { uuid }, expectedFields) => {
     const page = await readPage(type);
 
-    expect(page.samples).toEqual([{ type, id: uuid, startMs: TIME_MS, ...expectedFields }]);
+    expect(page.samples).toEqual([{ type, id: uuid, measuredAtMs: TIME_MS, ...expectedFields }]);
   });
 
   test.each([
@@ -107,6 +107,19 @@ describe('reading', () => {
       expect((await readPage('workout')).samples).toMatchObject([{ activity: 'Workout' }]);
     },
   );
+
+  test.each([
+    ['2024-05-01T23:50:00Z', '2024-05-02T20:10:00Z', '2024-05-02T10:00:00Z'],
+    ['2024-05-02T00:00:00Z', '2024-05-03T00:00:00Z', '2024-05-02T12:00:00Z'],
+  ])('times a resting heart rate from %s to %s at %s', async (startTime, endTime, expectedTime) => {
+    resetHealthKitMock([
+      { ...RESTING_HEART_RATE_SAMPLE, startDate: new Date(startTime), endDate: new Date(endTime) },
+    ]);
+
+    const { samples } = await readPage('restingHeartRate');
+
+    expect(samples).toMatchObject([{ measuredAtMs: Date.parse(expectedTime) }]);
+  });
 
   test('excludes a sample that this app wrote', async () => {
     const sourceRevision = {
