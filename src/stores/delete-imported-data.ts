@@ -1,7 +1,8 @@
 import { readJournalData, type DataStores } from './journal-tasks';
 import type { PersistedValue } from './persisted-value';
+import { isUnedited } from '../domain/backup/merge-records';
 import { getEntryDate } from '../domain/entries/entry';
-import { isUnedited, planUndo, type ImportRecord } from '../domain/import/import-record';
+import { planUndo, type ImportRecord } from '../domain/import/import-record';
 import { groupItems } from '../domain/lists/group-items';
 import type { NamedItem } from '../domain/lists/named-item';
 import { runSubtask, visitItems, type Task } from '../domain/tasks/task';

@@ -2,8 +2,9 @@ import { readJournalData, writeIfChanged, writeMergePlan, type DataStores } from
 import { OperationStore, type OperationState } from './operation-store';
 import { parseBackup, type Backup } from '../domain/backup/backup-file';
 import { summarizeEntries, type EntrySummary } from '../domain/backup/entry-summary';
-import { isNewerRecord, mergeNamedItems } from '../domain/backup/merge-records';
+import { mergeNamedItems } from '../domain/backup/merge-records';
 import { mergeReminders } from '../domain/backup/merge-reminders';
+import { mergeSettings } from '../domain/backup/merge-settings';
 import {
   countMergeChanges,
   planMerge,
@@ -19,7 +20,7 @@ export interface RestorePreview extends MergeCounts {
   fileName: string;
   backup: Backup;
   summary: EntrySummary;
-  hasNewerSettings: boolean;
+  hasSettingsChanges: boolean;
 }
 
 export interface RestoreResult extends MergeCounts {
@@ -60,13 +61,13 @@ export class RestoreStore extends OperationStore<RestorePreview | RestoreResult>
     const { backup } = result;
     const plan = yield* runSubtask(0.6, 0.95, this.buildPlan(backup));
     const summary = yield* runSubtask(0.95, 1, summarizeEntries(backup.entries));
-    const hasNewerSettings = isNewerRecord(backup.settings, this.root.settings.value);
+    const storedSettings = this.root.settings.value;
     return {
       status: 'preview',
       fileName,
       backup,
       summary,
-      hasNewerSettings,
+      hasSettingsChanges: mergeSettings(storedSettings, backup.settings) !== storedSettings,
       ...countMergeChanges(plan),
     };
   }
@@ -78,18 +79,26 @@ export class RestoreStore extends OperationStore<RestorePreview | RestoreResult>
 
   /** Plans again, because a health sync can change the journal while the preview is open. */
   private *writeBackup(backup: Backup): Task<RestoreResult> {
-    const { settings, presets, reminders, feedback } = this.root;
+    const { settings, presets, feedback } = this.root;
     const plan = yield* runSubtask(0, 0.2, this.buildPlan(backup));
     yield* runSubtask(0.2, 0.9, writeMergePlan(this.root, plan));
     yield* runSubtask(0.9, 1, this.writeHealthData(backup));
 
     writeIfChanged(presets, mergeNamedItems(presets.value, backup.presets).items);
-    if (isNewerRecord(backup.settings, settings.value)) settings.setValue(backup.settings);
-    const mergedReminders = mergeReminders(reminders.value, backup.reminders, plan.idReplacements);
-    const disabledReminderCount =
-      mergedReminders === reminders.value ? 0 : reminders.replaceReminders(mergedReminders);
+    writeIfChanged(settings, mergeSettings(settings.value, backup.settings));
+    const disabledReminderCount = this.writeReminders(backup, plan);
     feedback.playHaptic('success');
     return { status: 'done', disabledReminderCount, ...countMergeChanges(plan) };
+  }
+
+  /** Returns the number of reminders that had to be disabled. */
+  private writeReminders(backup: Backup, { idReplacements }: MergePlan): number {
+    const { reminders } = this.root;
+    const mergedReminders = mergeReminders(reminders.value, backup.reminders, idReplacements);
+    // The backup can archive the medication of a reminder that it does not contain.
+    const hasInvalidReminder = reminders.value.some((item) => reminders.validateReminder(item));
+    if (mergedReminders === reminders.value && !hasInvalidReminder) return 0;
+    return reminders.replaceReminders(mergedReminders);
   }
 
   private *writeHealthData(backup: Backup): Task {

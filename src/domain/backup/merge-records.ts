@@ -1,4 +1,5 @@
 import { findItemByName, type NamedItem } from '../lists/named-item';
+import { EPOCH_TIMESTAMP } from '../time/zoned-timestamp';
 
 interface VersionedRecord {
   updatedAt: string;
@@ -17,6 +18,16 @@ export function isNewerRecord(
   storedRecord: VersionedRecord | undefined,
 ): boolean {
   return !storedRecord || Date.parse(record.updatedAt) > Date.parse(storedRecord.updatedAt);
+}
+
+/** True for a default or CSV-imported record that the user has not edited. */
+export function isUnedited({ updatedAt }: VersionedRecord): boolean {
+  return updatedAt === EPOCH_TIMESTAMP;
+}
+
+/** Keeps the identity of an unchanged record, which tells the caller to skip its write. */
+export function reuseIfEqual<Value>(storedValue: Value, value: Value): Value {
+  return JSON.stringify(value) === JSON.stringify(storedValue) ? storedValue : value;
 }
 
 function indexById<Item extends IdentifiedRecord>(items: readonly Item[]): Map<string, Item> {

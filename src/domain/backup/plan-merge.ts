@@ -1,7 +1,9 @@
 import type { JournalData } from './backup-file';
 import { replaceReferencedIds } from './item-references';
-import { isNewerRecord, mergeNamedItems, type IdReplacements } from './merge-records';
+import { mergeEntries } from './merge-entries';
+import { mergeNamedItems, type IdReplacements } from './merge-records';
 import type { Entry } from '../entries/entry';
+import { getDoseKey } from '../reminders/scheduled-dose';
 import { runSubtask, visitItems, type Task } from '../tasks/task';
 
 export type EntriesWithLists = Pick<JournalData, 'entries' | 'symptoms' | 'medications'>;
@@ -27,18 +29,9 @@ export interface MergeCounts {
   unchangedCount: number;
 }
 
-function isUneditedSample(entry: Entry): boolean {
-  return entry.source === 'health' && entry.updatedAt === entry.createdAt;
-}
-
-/**
- * The `updatedAt` of an unedited health sample is only the time of its sync. On a new phone that is
- * later than any edit in the backup, and it must not win against the user's note.
- */
-function isNewerEntry(entry: Entry, storedEntry: Entry | undefined): boolean {
-  if (storedEntry && isUneditedSample(entry) !== isUneditedSample(storedEntry))
-    return isUneditedSample(storedEntry);
-  return isNewerRecord(entry, storedEntry);
+function getScheduledDoseKey(entry: Entry): string | undefined {
+  if (entry.kind !== 'medication' || !entry.scheduledDose) return undefined;
+  return getDoseKey({ medicationId: entry.medicationId, ...entry.scheduledDose });
 }
 
 /** Decides what a restore or an import writes. The later `updatedAt` wins; nothing is deleted. */
@@ -46,20 +39,37 @@ export function* planMerge(incoming: EntriesWithLists, stored: EntriesWithLists)
   const symptoms = mergeNamedItems(stored.symptoms, incoming.symptoms);
   const medications = mergeNamedItems(stored.medications, incoming.medications);
   const idReplacements = new Map([...symptoms.idReplacements, ...medications.idReplacements]);
-  const storedEntriesById = new Map<string, Entry>();
+  const incomingDoseIds = new Set(incoming.entries.filter(getScheduledDoseKey).map(({ id }) => id));
+  // By id and by scheduled dose, because two phones can log the same dose under different ids.
+  const storedEntriesByKey = new Map<string, Entry>();
   const acceptedPairsById = new Map<string, EntryPair>();
   const rejectedPairs: EntryPair[] = [];
 
-  function compareEntry(entry: Entry): void {
-    const storedEntry = storedEntriesById.get(entry.id);
-    const pair = { entry: replaceReferencedIds(entry, idReplacements), storedEntry };
-    const latestEntry = acceptedPairsById.get(entry.id)?.entry ?? storedEntry;
-    if (isNewerEntry(entry, latestEntry)) acceptedPairsById.set(entry.id, pair);
-    else rejectedPairs.push(pair);
+  function indexEntry(entry: Entry): void {
+    const doseKey = getScheduledDoseKey(entry);
+    storedEntriesByKey.set(entry.id, entry);
+    if (doseKey && !incomingDoseIds.has(entry.id)) storedEntriesByKey.set(doseKey, entry);
   }
 
-  const indexTask = visitItems(stored.entries, (entry) => storedEntriesById.set(entry.id, entry));
-  yield* runSubtask(0, 0.3, indexTask);
+  function findStoredEntry(entry: Entry): Entry | undefined {
+    const key = storedEntriesByKey.has(entry.id) ? entry.id : getScheduledDoseKey(entry);
+    return key === undefined ? undefined : storedEntriesByKey.get(key);
+  }
+
+  function compareEntry(incomingEntry: Entry): void {
+    let entry = replaceReferencedIds(incomingEntry, idReplacements);
+    const storedEntry = findStoredEntry(entry);
+    if (storedEntry && storedEntry.id !== entry.id) entry = { ...entry, id: storedEntry.id };
+
+    const latestEntry = acceptedPairsById.get(entry.id)?.entry ?? storedEntry;
+    const { mergedEntry, noteEntry } = mergeEntries(entry, latestEntry);
+    if (mergedEntry === latestEntry) rejectedPairs.push({ entry, storedEntry });
+    else acceptedPairsById.set(entry.id, { entry: mergedEntry, storedEntry });
+    if (noteEntry && !findStoredEntry(noteEntry))
+      acceptedPairsById.set(noteEntry.id, { entry: noteEntry, storedEntry: undefined });
+  }
+
+  yield* runSubtask(0, 0.3, visitItems(stored.entries, indexEntry));
   yield* runSubtask(0.3, 1, visitItems(incoming.entries, compareEntry));
   return {
     symptoms: symptoms.items,

@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import type { JournalData } from '../backup/backup-file';
 import { listReferencedIds } from '../backup/item-references';
+import { isUnedited } from '../backup/merge-records';
 import type { Entry } from '../entries/entry';
 import { idSchema } from '../ids';
 import { getReminderMedicationId } from '../reminders/reminder';
 import { visitItems, type Task } from '../tasks/task';
-import { EPOCH_TIMESTAMP, utcTimestampSchema } from '../time/zoned-timestamp';
+import { utcTimestampSchema } from '../time/zoned-timestamp';
 
 /** What an undo needs to know about one import. */
 export const importRecordSchema = z.object({
@@ -25,10 +26,6 @@ interface UndoPlan {
   deletedEntries: Entry[];
   /** The added items that no remaining entry or reminder refers to. */
   unusedItemIds: Set<string>;
-}
-
-export function isUnedited({ updatedAt }: { updatedAt: string }): boolean {
-  return updatedAt === EPOCH_TIMESTAMP;
 }
 
 /** Keeps each imported entry that the user has edited since. */

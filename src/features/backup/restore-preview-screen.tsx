@@ -55,8 +55,8 @@ export const RestorePreviewScreen = observer(function RestorePreviewScreen({
         <InfoRow
           title="Targets and settings"
           subtitle={
-            preview.hasNewerSettings
-              ? 'They replace the ones on this phone.'
+            preview.hasSettingsChanges
+              ? 'They update the ones on this phone.'
               : 'This phone keeps its own, which are up to date.'
           }
         />
