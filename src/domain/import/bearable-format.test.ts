@@ -53,8 +53,20 @@ test.each([
   ['Meds/Supplements,1.0,Salt tablet', { dose: '1' }],
   ['Meds/Supplements,2,Vitamin C (500 mg)', { dose: '2 × 500 mg' }],
   ['Factors,,Heat | Caffeine', { kind: 'dailyCheckIn', triggerTags: ['Heat', 'Caffeine'] }],
+  ['Lifestyle,,☕ Caffeine - Little | 💣 Stress - None', { triggerTags: ['Caffeine - Little'] }],
+  ['Personal care,,🧖‍♀️ Shower | Étirements', { triggerTags: ['Shower', 'Étirements'] }],
 ])('converts %s', (cells, expectedFields) => {
   expect(parseDay(`am,${cells},`).entries).toMatchObject([expectedFields]);
+});
+
+test('reads a period day, whose time of day is the cycle day, as a trigger', () => {
+  expect(parseDay('Day 2,Period,Period,,').entries).toMatchObject([{ triggerTags: ['Period'] }]);
+});
+
+test('gives a check-in the time noon, whatever the slot of its first row', () => {
+  expect(parseDay('pre,Factors,,Heat,').entries).toMatchObject([
+    { occurredAt: '2026-02-03T12:00:00-08:00' },
+  ]);
 });
 
 test('keeps an equal mood and energy at the same time as two entries', () => {
@@ -74,8 +86,11 @@ test('lists a medication once for all of its doses', () => {
 });
 
 test.each([
-  ['Gratitudes,,Sunshine', 'Not tracked in this journal'],
+  ['Gratitudes,,Sunshine', 'This kind of data isn’t imported'],
   ['Meds/Supplements,0,Midodrine (mg)', 'Amount is 0'],
+  ['Lifestyle,,💣 Stress - None', 'Nothing recorded that day'],
+  ['Lifestyle,,Stress – none', 'Nothing recorded that day'],
+  ['Period,Luteal,', 'This kind of data isn’t imported'],
   ['Mood,11,', 'Mood isn’t a whole number from 1 to 10'],
 ])('skips %s', (cells, reason) => {
   expect(parseDay(`am,${cells},`)).toMatchObject({ entries: [], skippedRows: [{ reason }] });

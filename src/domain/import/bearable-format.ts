@@ -1,3 +1,4 @@
+import type { CheckInBuilder } from './check-in-builder';
 import type { EntryCollector } from './entry-collector';
 import type { ImportFormat } from './import-format';
 import type { ImportRow } from './import-row';
@@ -42,7 +43,11 @@ const SLOT_MIDPOINTS = new Map([
   ['pm', '21:00'],
   ['all day', '12:00'],
 ]);
-const FACTOR_CATEGORY_PATTERN = /factor|^(?:lifestyle|active|social|work|weather)$/;
+const FACTOR_CATEGORY_PATTERN =
+  /factor|^(?:lifestyle|active|social|work|weather|personalcare|behaviou?ralpatterns)$/;
+const ABSENT_FACTOR_PATTERN = / [-–] none$/i;
+// Symbols, joiners, surrogates and the emoji variation selector.
+const LEADING_EMOJI_PATTERN = /^(?:[\u2000-\u2bff\ud800-\udfff]|\ufe0f)+ /;
 const TRAILING_PARENTHESIS_PATTERN = /^(.+?)\s*\(([^()]*)\)$/;
 
 function parseSlotTime(row: ImportRow): RowTime {
@@ -70,7 +75,7 @@ function readSymptomRow(row: ImportRow, collector: EntryCollector): void {
   const severity = collector.readRating(row, SEVERITY_SCALE);
   const symptomId = collector.symptoms.addName(splitDetail(row).name);
   const note = row.getText('note');
-  collector.addEntry(time, { kind: 'symptom', symptomId, severity, triggerTags: [] }, note);
+  collector.addEntries(time, [{ kind: 'symptom', symptomId, severity, triggerTags: [] }], note);
 }
 
 function readMedicationRow(row: ImportRow, collector: EntryCollector): void {
@@ -79,7 +84,11 @@ function readMedicationRow(row: ImportRow, collector: EntryCollector): void {
   const dose = parseDose(row, suffix);
   const medicationId = collector.medications.addName(name);
   const note = row.getText('note');
-  collector.addEntry(time, { kind: 'medication', medicationId, dose, doseStatus: 'taken' }, note);
+  collector.addEntries(
+    time,
+    [{ kind: 'medication', medicationId, dose, doseStatus: 'taken' }],
+    note,
+  );
 }
 
 function readMoodRow(row: ImportRow, field: 'mood' | 'energy', collector: EntryCollector): void {
@@ -87,20 +96,41 @@ function readMoodRow(row: ImportRow, field: 'mood' | 'energy', collector: EntryC
   const rating = collector.readRating(row, field === 'mood' ? MOOD_SCALE : ENERGY_SCALE);
   const ratings = { mood: undefined, energy: undefined, [field]: rating };
   const note = joinTextParts([row.getText('name'), row.getText('note')]);
-  collector.addEntry(time, { kind: 'mood', ...ratings }, note);
+  collector.addEntries(time, [{ kind: 'mood', ...ratings }], note);
+}
+
+/** A check-in covers the whole day, so the row's time of day is not read. */
+function getCheckIn(row: ImportRow, collector: EntryCollector): CheckInBuilder {
+  return collector.getCheckIn(row.parseTime(''));
 }
 
 function readSleepRow(row: ImportRow, collector: EntryCollector): void {
-  const checkIn = collector.getCheckIn(parseSlotTime(row));
+  const checkIn = getCheckIn(row, collector);
   checkIn.setLevel('sleepQuality', collector.readRating(row, SLEEP_SCALE));
   checkIn.addNote(row.getText('note'));
 }
 
+/** A factor can have an emoji before its name and a level after it: "☕ Caffeine - Little". */
 function readFactorRow(row: ImportRow, collector: EntryCollector): void {
-  const checkIn = collector.getCheckIn(parseSlotTime(row));
-  const factorTexts = row.getText('name').split('|');
-  checkIn.addTriggers(factorTexts.map((text) => parseName(text, MAX_TRIGGER_LENGTH)));
+  const checkIn = getCheckIn(row, collector);
+  const triggerTags = row
+    .getText('name')
+    .split('|')
+    .map((text) => text.trim().replace(LEADING_EMOJI_PATTERN, ''))
+    .filter((text) => !ABSENT_FACTOR_PATTERN.test(text))
+    .map((text) => parseName(text, MAX_TRIGGER_LENGTH));
+  if (triggerTags.length === 0) checkIn.emptyRowNumbers.push(row.rowNumber);
+  checkIn.addTriggers(triggerTags);
   checkIn.addNote(row.getText('note'));
+}
+
+/** Each day of a cycle has a row, whose value is the phase. */
+function readPeriodRow(row: ImportRow, collector: EntryCollector): void {
+  if (row.getText('value').toLowerCase() !== 'period')
+    throw createUnsupportedRowError('Cycle phase');
+  const checkIn = getCheckIn(row, collector);
+  checkIn.addTriggers(['Period']);
+  checkIn.addNote(joinTextParts([row.getText('name'), row.getText('note')]));
 }
 
 function readBearableRow(row: ImportRow, collector: EntryCollector): void {
@@ -109,6 +139,7 @@ function readBearableRow(row: ImportRow, collector: EntryCollector): void {
   else if (category === 'medssupplements') readMedicationRow(row, collector);
   else if (category === 'mood' || category === 'energy') readMoodRow(row, category, collector);
   else if (category === 'sleepquality') readSleepRow(row, collector);
+  else if (category === 'period') readPeriodRow(row, collector);
   else if (FACTOR_CATEGORY_PATTERN.test(category)) readFactorRow(row, collector);
   else throw createUnsupportedRowError(row.getText('category'));
 }
@@ -132,6 +163,6 @@ export const BEARABLE_FORMAT: ImportFormat = {
     { label: 'detail', columns: ['name'] },
   ],
   conversionNote:
-    'A part of the day becomes its midpoint, and a row without a time is placed at noon. Sleep quality and factors go into that day’s check-in.',
+    'A part of the day becomes its midpoint, and a row without a time is placed at noon. Sleep quality goes into that day’s check-in. Period days and factors become its triggers, except factors marked “None”.',
   readRow: readBearableRow,
 };

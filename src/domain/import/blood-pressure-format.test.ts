@@ -89,3 +89,59 @@ test('names the unused columns that hold values', () => {
     parseCsvLines(['Date,Pulse,Weight,TruRead', '2026-02-03,70,61.5,-']).ignoredColumns,
   ).toEqual(['Weight']);
 });
+
+test.each([
+  'Date,Blood Pressure (Diastolic),Blood Pressure (Systolic)',
+  'Date,Blood Pressure [Diastolic] (mmHg),Blood Pressure [Systolic] (mmHg)',
+  'Date,Diastolic (DIA),Systolic (top number)',
+])('tells the two pressures apart in %s', (header) => {
+  expect(parseCsvLines([header, '2026-02-03,72,112']).entries).toMatchObject([
+    { systolic: 112, diastolic: 72 },
+  ]);
+});
+
+test.each(['Sys/Dia', 'BP (systolic/diastolic)'])('reads both pressures from %s', (column) => {
+  expect(parseCsvLines([`Date,${column}`, '2026-02-03,112 / 72']).entries).toMatchObject([
+    { systolic: 112, diastolic: 72 },
+  ]);
+});
+
+test('skips a single number in a column for both pressures', () => {
+  expect(parseCsvLines(['Date,BP', '2026-02-03,72']).skippedRows).toMatchObject([
+    { reason: 'Blood pressure isn’t two numbers such as 112/72' },
+  ]);
+});
+
+describe('columns for each position', () => {
+  test.each([
+    'Date,Lying HR,Standing HR,Standing BP',
+    'Date,Pulse (supine),Pulse (standing 10 min),BP (standing)',
+  ])('makes one entry per position from %s', (header) => {
+    expect(parseCsvLines([header, '2026-02-03,68,112,100/72']).entries).toMatchObject([
+      { position: 'lying', heartRate: 68 },
+      { position: 'standing', heartRate: 112, systolic: 100, diastolic: 72 },
+    ]);
+  });
+
+  test('keeps the new reading of a row that repeats another one', () => {
+    const lines = ['Date,Lying HR,Standing HR', '2026-02-03,68,112', '2026-02-03,68,120'];
+
+    expect(parseCsvLines(lines).entries.map((entry) => entry.heartRate)).toEqual([68, 112, 120]);
+  });
+});
+
+test.each([
+  ['Date,Time,AM/PM', '2026-02-13,8:05,PM', '2026-02-13T20:05'],
+  ['Date,Time,AM/PM', '2026-02-13,8:05 PM,PM', '2026-02-13T20:05'],
+  ['Date,Time,AM/PM', '2026-02-13,20:05,PM', '2026-02-13T20:05'],
+  ['Date,AM/PM', '2026-02-13,AM', '2026-02-13T09:00'],
+  ['Date,Time of day', '2026-02-13,Evening', '2026-02-13T21:00'],
+  ['Date,Time of day', '2026-02-13 19:10,Evening', '2026-02-13T19:10'],
+  ['Date,Time', '46066,0.25', '2026-02-13T06:00'],
+  ['Date,Time (UTC)', '2026-02-13,02:05', '2026-02-12T18:05'],
+  ['Date (UTC)', '2026-02-13', '2026-02-13T12:00'],
+])('reads the time in %s / %s as %s', (header, cells, expectedTime) => {
+  expect(parseCsvLines([`${header},Pulse`, `${cells},70`]).entries).toMatchObject([
+    { occurredAt: `${expectedTime}:00-08:00` },
+  ]);
+});

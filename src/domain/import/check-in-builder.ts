@@ -14,8 +14,8 @@ function setValueOnce<Key, Value>(values: Map<Key, Value>, key: Key, value: Valu
 
 /** Combines the rows of one day. A second value for the same answer throws SkippedRowError. */
 export class CheckInBuilder {
-  /** The rows whose flag is 0. They alone do not make a check-in. */
-  readonly unsetFlagRowNumbers: number[] = [];
+  /** The rows that only state an absence, such as a flag of 0. They alone make no check-in. */
+  readonly emptyRowNumbers: number[] = [];
   private readonly severitiesBySymptomId = new Map<string, number>();
   private readonly levels = new Map<LevelField, number>();
   private readonly flags = new Map<string, boolean>();
@@ -46,7 +46,7 @@ export class CheckInBuilder {
   setFlag(name: string, isSet: boolean, rowNumber: number): void {
     const flagKey = name.toLowerCase();
     setValueOnce(this.flags, flagKey, isSet);
-    if (!isSet) this.unsetFlagRowNumbers.push(rowNumber);
+    if (!isSet) this.emptyRowNumbers.push(rowNumber);
     else if (flagKey === 'crash') this.hasPostExertionalMalaise = true;
     else this.addTriggers([name]);
   }

@@ -43,13 +43,18 @@ export class EntryCollector {
     return convertRating(rating, scale);
   }
 
-  /** Derives the id from the content, so that the same row has the same id in every import. */
-  addEntry(time: RowTime, fields: EntryFields<Entry>, rawNote = ''): void {
+  /** Adds the entries of one row. An id derives from the content, so it is equal in every import. */
+  addEntries(time: RowTime, fieldsList: readonly EntryFields<Entry>[], rawNote = ''): void {
     const note = rawNote && rawNote.normalize('NFC');
-    const id = deriveId(['import', time.key, ...Object.values(fields).map(String), note].join('/'));
-    if (this.entryIds.has(id)) throw new SkippedRowError(DUPLICATE_ROW_REASON);
-    this.entryIds.add(id);
-    this.appendWithNote(id, time.occurredAt, fields, note);
+    const previousCount = this.entryIds.size;
+    for (const fields of fieldsList) {
+      const id = deriveId(
+        ['import', time.key, ...Object.values(fields).map(String), note].join('/'),
+      );
+      if (!this.entryIds.has(id)) this.appendWithNote(id, time.occurredAt, fields, note);
+      this.entryIds.add(id);
+    }
+    if (this.entryIds.size === previousCount) throw new SkippedRowError(DUPLICATE_ROW_REASON);
   }
 
   getCheckIn({ occurredAt }: RowTime): CheckInBuilder {
@@ -63,7 +68,7 @@ export class EntryCollector {
   completeCheckIns(): Task {
     return visitItems([...this.checkInsByDate], ([date, checkIn]) => {
       if (checkIn.isEmpty) {
-        for (const rowNumber of checkIn.unsetFlagRowNumbers)
+        for (const rowNumber of checkIn.emptyRowNumbers)
           this.skippedRows.push({ rowNumber, reason: 'Nothing recorded that day', cellText: '' });
         return;
       }

@@ -12,6 +12,8 @@ const FORMATS = [BLOOD_PRESSURE_FORMAT, VISIBLE_FORMAT, BEARABLE_FORMAT];
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 16_384;
 const HEADER_SEARCH_ROW_COUNT = 50;
+// Captures the first word in brackets, unless they list alternatives such as "(sys/dia)".
+const QUALIFIER_PATTERN = /[([]\s*([a-z]+)\b[^/()[\]]*[)\]]/i;
 
 export interface HeaderMatch {
   format: ImportFormat;
@@ -22,10 +24,18 @@ export interface HeaderMatch {
   missingLabels: string[];
 }
 
+/** Keeps a qualifier that `format` knows, as in "HR (standing)", and drops others, such as units. */
+function toHeaderName(cell: string, format: ImportFormat): string {
+  const qualifiedName = toKeyword(cell.replace(QUALIFIER_PATTERN, '$1'));
+  const isAlias = format.columnAliases.some(([, aliases]) => aliases.includes(qualifiedName));
+  return isAlias ? qualifiedName : toKeyword(cell);
+}
+
 function matchColumns(
-  headerNames: readonly string[],
+  cells: readonly string[],
   format: ImportFormat,
 ): Pick<HeaderMatch, 'columnIndexes' | 'missingLabels'> {
+  const headerNames = cells.map((cell) => toHeaderName(cell, format));
   const columnIndexes: ColumnIndexes = {};
   for (const [column, aliases] of format.columnAliases) {
     const columnIndex = aliases
@@ -49,9 +59,8 @@ export function findHeader(text: string): HeaderMatch | undefined {
   for (const delimiter of DELIMITERS) {
     const { rows } = completeTask(readCsvRows(text.slice(0, HEADER_SEARCH_LENGTH), delimiter));
     for (const [rowIndex, cells] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
-      const headerNames = cells.map(toKeyword);
       for (const format of FORMATS) {
-        const match = { format, delimiter, rowIndex, ...matchColumns(headerNames, format) };
+        const match = { format, delimiter, rowIndex, ...matchColumns(cells, format) };
         if (match.missingLabels.length === 0) return match;
         if (countMetRequirements(match) > countMetRequirements(closestMatch)) closestMatch = match;
       }

@@ -4,21 +4,23 @@ import type { RowTime, TimestampReader } from './timestamp-reader';
 import type { NumberRule } from '../forms/number-field';
 import type { Locale } from '../locale/locale';
 import { parseNumber } from '../locale/parse-number';
+import type { Position } from '../vitals/measurements';
+
+export type MeasurementColumn = 'systolic' | 'diastolic' | 'bloodPressure' | 'heartRate';
 
 export type Column =
   | 'date'
   | 'spelledDate'
   | 'weekday'
   | 'time'
+  | 'meridiem'
   | 'timeZone'
   | 'category'
   | 'name'
   | 'value'
   | 'note'
-  | 'systolic'
-  | 'diastolic'
-  | 'bloodPressure'
-  | 'heartRate'
+  | MeasurementColumn
+  | `${Position}.${MeasurementColumn}`
   | 'position'
   | 'symptoms';
 

@@ -6,6 +6,7 @@ import { EntryCollector } from './entry-collector';
 import { findHeader, formatMissingColumns } from './find-header';
 import type { ImportFormat } from './import-format';
 import { ImportRow, type ColumnIndexes, type RowContext } from './import-row';
+import { parseHeaderOffset } from './parse-time';
 import type { RatingScale } from './rating-scale';
 import { SkippedRowError, type SkippedRow } from './skipped-rows';
 import { TimestampReader } from './timestamp-reader';
@@ -111,7 +112,8 @@ export function* parseImportFileInSteps(text: string, options: ImportOptions): T
 
   const dataRows = rows.slice(rowIndex + 1);
   const dateParser = new DateParser(options.locale);
-  const dateCells = dataRows.map((cells) => cells[columnIndexes.date ?? 0] ?? '');
+  const dateIndex = columnIndexes.date ?? 0;
+  const dateCells = dataRows.map((cells) => cells[dateIndex] ?? '');
   const { dateOrder = options.dateOrder, ambiguousDate } = yield* runSubtask(
     0.1,
     0.2,
@@ -119,12 +121,19 @@ export function* parseImportFileInSteps(text: string, options: ImportOptions): T
   );
   if (ambiguousDate && !dateOrder) return { status: 'ambiguousDates', ambiguousDate };
 
+  const headerCells = rows[rowIndex] ?? [];
+  const headerOffset = parseHeaderOffset(headerCells[columnIndexes.time ?? dateIndex]);
   const context = {
     columnIndexes,
     separators: inferSeparators(delimiter, options.locale),
     keywordsByText: new Map<string, string>(),
     // Without an ambiguous date, both orders give the same result.
-    timestampReader: new TimestampReader(dateParser, dateOrder ?? 'dayFirst', options.timeZone),
+    timestampReader: new TimestampReader(
+      dateParser,
+      dateOrder ?? 'dayFirst',
+      options.timeZone,
+      headerOffset,
+    ),
   };
   const collector = yield* runSubtask(0.2, 0.98, collectEntries(rows, rowIndex, format, context));
   if (collector.entries.length + collector.skippedRows.length === 0)
@@ -133,7 +142,7 @@ export function* parseImportFileInSteps(text: string, options: ImportOptions): T
   const ignoredColumns = yield* runSubtask(
     0.98,
     1,
-    listIgnoredColumns(rows[rowIndex] ?? [], dataRows, columnIndexes),
+    listIgnoredColumns(headerCells, dataRows, columnIndexes),
   );
   return {
     status: 'parsed',

@@ -11,6 +11,7 @@ const CLOCK_PATTERN =
   /^(\d{1,2})(?:[:.h](\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)?)?\s*(?:([ap])\.?\s?m\.?)?/i;
 const OFFSET_PATTERN = /^(?:utc|gmt)?([+-])(0?\d|1[0-4]):?([0-5]\d)?$/i;
 const UTC_PATTERN = /^(?:z|utc|gmt)$/i;
+const HEADER_OFFSET_PATTERN = /\b(?:utc|gmt)[\d:+-]*/i;
 // The time starts at the first number that a colon or an AM/PM marker follows.
 const DATE_TIME_PATTERN = /^(.*?\d\.?)(?:T|[\s,]+(?:at\s+)?)(\d{1,2}(?::\d\d|\s*[ap]\.?m\b).*)$/i;
 
@@ -22,6 +23,11 @@ function parseOffset(text: string): string | undefined {
   if (UTC_PATTERN.test(text)) return 'Z';
   const [, sign, hours, minutes = '00'] = OFFSET_PATTERN.exec(text) ?? [];
   return hours === undefined ? undefined : `${sign}${padNumber(hours)}:${minutes}`;
+}
+
+/** Returns the UTC offset that a column name such as "Time (UTC)" states. */
+export function parseHeaderOffset(headerCell = ''): string | undefined {
+  return parseOffset(HEADER_OFFSET_PATTERN.exec(headerCell)?.[0] ?? '');
 }
 
 /** Reads "8:05", "08.05", "8:05:40 PM", "8 pm" and "08:05:40.123+01:00". */

@@ -36,7 +36,7 @@ export class SkippedRowError extends Error {
 }
 
 export function createUnsupportedRowError(trackerName: string): SkippedRowError {
-  return new SkippedRowError('Not tracked in this journal', trackerName);
+  return new SkippedRowError('This kind of data isn’t imported', trackerName);
 }
 
 function truncateCellText({ cellText }: SkippedRow): string {

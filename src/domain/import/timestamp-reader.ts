@@ -19,6 +19,7 @@ const DEFAULT_TIME = '12:00';
 const UNIX_TIME_PATTERN = /^1\d{9}(?:\d{3})?$/;
 const UNIX_MS_DIGIT_COUNT = 13;
 const SERIAL_DATE_PATTERN = /^[3-5]\d{4}([.,]\d+)?$/;
+const DAY_FRACTION_PATTERN = /^0[.,]\d+$/;
 const SERIAL_DATE_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 /** Rewrites a spreadsheet's serial number, whose fraction is the time of day, as ISO 8601. */
@@ -42,6 +43,7 @@ export class TimestampReader {
     private readonly dateParser: DateParser,
     private readonly dateOrder: DateOrder,
     private readonly defaultTimeZone: string,
+    private readonly headerOffset: string | undefined,
   ) {}
 
   /** Throws SkippedRowError if a cell is unreadable. Only `dateCell` is required. */
@@ -65,15 +67,21 @@ export class TimestampReader {
     if (UNIX_TIME_PATTERN.test(dateCell))
       return createInstantTime(Number(dateCell.padEnd(UNIX_MS_DIGIT_COUNT, '0')), timeZone);
 
+    // A spreadsheet that writes the date as a serial number writes the time as a fraction of a day.
+    if (SERIAL_DATE_PATTERN.test(dateCell) && DAY_FRACTION_PATTERN.test(timeCell))
+      return this.combineCells(dateCell + timeCell.slice(1), '', timeZone);
+
     const { dateText, timeText } = splitDateAndTime(expandSerialDate(dateCell));
     const readings = this.dateParser.parseDate(dateText);
     const date = readings[this.dateOrder] ?? readings.dayFirst ?? readings.monthFirst;
     if (!date) throw new SkippedRowError('Date can’t be read', dateCell);
 
-    const clockTime = parseClockTime(timeCell || timeText || DEFAULT_TIME);
-    if (!clockTime) throw new SkippedRowError('Time can’t be read', timeCell || timeText);
+    const clockText = timeCell || timeText;
+    const clockTime = parseClockTime(clockText || DEFAULT_TIME);
+    if (!clockTime) throw new SkippedRowError('Time can’t be read', clockText);
 
-    const { time, seconds, offset } = clockTime;
+    const { time, seconds } = clockTime;
+    const offset = clockText === '' ? undefined : (clockTime.offset ?? this.headerOffset);
     const wallClockText = `${date}T${time}:${String(seconds).padStart(2, '0')}`;
     if (offset === 'Z') return createInstantTime(Date.parse(`${wallClockText}Z`), timeZone);
     if (offset)

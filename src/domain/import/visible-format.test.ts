@@ -56,10 +56,13 @@ test.each([
   ['PacePoints', 'Measurement'],
   ['Walking', 'Funcap_walking'],
   ['Socially demanding', 'Social'],
+  ['Midodrine', 'Medication'],
+  ['Magnesium', 'Medications & Supplements'],
+  ['Insomnia', 'Sleep'],
 ])('skips %s and names it', (name, category) => {
   expect(parseDay(`${name},${category},2`)).toMatchObject({
     entries: [],
-    skippedRows: [{ rowNumber: 2, reason: 'Not tracked in this journal', cellText: name }],
+    skippedRows: [{ rowNumber: 2, reason: 'This kind of data isn’t imported', cellText: name }],
   });
 });
 

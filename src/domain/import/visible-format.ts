@@ -31,7 +31,9 @@ const EFFORT_FIELDS = new Map<string, LevelField>([
   ['emotional', 'emotionalEffort'],
 ]);
 // Visible's symptom categories are an open set, so the other categories are the ones listed.
-const UNSUPPORTED_CATEGORY_PATTERN = /^(?:measurement|social|funcap.*|medications?|supplements?)$/;
+const UNSUPPORTED_CATEGORY_PATTERN =
+  /^(?:measurement|social$|funcap|meds)|medic|supplement|treatment/;
+const SLEEP_TRACKER_PATTERN = /^sleep(?:quality)?$/;
 
 function readCheckInRow(row: ImportRow, category: string, collector: EntryCollector): void {
   const checkIn = collector.getCheckIn(row.parseTime());
@@ -39,6 +41,9 @@ function readCheckInRow(row: ImportRow, category: string, collector: EntryCollec
   if (effortField) {
     checkIn.setLevel(effortField, collector.readRating(row, EXERTION_SCALE));
   } else if (category === 'sleep') {
+    // On another tracker, such as "Insomnia", a higher value can mean worse sleep.
+    if (!SLEEP_TRACKER_PATTERN.test(row.parseKeyword('name')))
+      throw createUnsupportedRowError(row.getText('name'));
     checkIn.setLevel('sleepQuality', collector.readRating(row, SLEEP_SCALE));
   } else if (category === 'experience') {
     const isSet = row.parseInteger(row.getText('value'), FLAG_RULE) === 1;
@@ -56,7 +61,7 @@ function readVisibleRow(row: ImportRow, collector: EntryCollector): void {
   const category = row.parseKeyword('category');
   if (category === 'measurement' && row.parseKeyword('name') === 'restinghr') {
     const restingHeartRate = row.parseInteger(row.getText('value'), HEART_RATE_RULE);
-    collector.addEntry(row.parseTime(), { kind: 'vitals', restingHeartRate });
+    collector.addEntries(row.parseTime(), [{ kind: 'vitals', restingHeartRate }]);
   } else if (UNSUPPORTED_CATEGORY_PATTERN.test(category)) {
     // This includes "HRV", which Visible reports as a score and not in milliseconds.
     throw createUnsupportedRowError(row.getText('name'));
