@@ -25,7 +25,7 @@ export const HealthStep = observer(function HealthStep({
     <OnboardingStep
       illustration={<PulseIllustration width={220} icon={HEALTH_APPEARANCE.icon} />}
       title="Let your watch do some of the logging"
-      message={`With access to ${name}, its measurements appear beside your symptoms. You can change this later.`}
+      message={`Connect ${name} to see your measurements beside your symptoms. You can change this later.`}
       progressText={progressText}
       actions={
         <>

@@ -34,8 +34,9 @@ function ValueColumn({ value }: { value: LatestValue }): ReactNode {
 }
 
 function ValueRow({ value }: { value: LatestValue }): ReactNode {
+  const isStacked = useIsStackedLayout();
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={!isStacked && styles.row}>
       <Text variant="secondary" weight="semibold" style={styles.text}>
         {value.label}: {value.valueText} {value.unit}
       </Text>
