@@ -145,7 +145,7 @@ export class ImportStore extends OperationStore<ImportOutcome> {
       entryCount: plan.acceptedPairs.length + previousPairs.length,
     };
     this.saveRecord(record);
-    this.root.feedback.playHaptic('success');
+    this.root.feedback.showSuccess('Import complete');
     return { status: 'done', record };
   }
 

@@ -108,6 +108,15 @@ describe('long tasks', () => {
     expect(listAllEntries(stores)).toHaveLength(2);
   });
 
+  test('shows a toast if a write finishes after the screen closes', async () => {
+    const { stores } = await startSlowImport();
+
+    stores.imports.resetState();
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(stores.feedback.toast).toMatchObject({ type: 'success', text: 'Import complete' });
+  });
+
   test('shows a toast if a write fails after the screen closes', async () => {
     const { stores, services } = await startSlowImport();
     services.keyValueStore.failWritesAfter(0);

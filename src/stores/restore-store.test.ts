@@ -85,6 +85,14 @@ describe('preview', () => {
   });
 });
 
+test('confirms a restore in a toast, which stays if the screen closes', async () => {
+  const device = createTestStores();
+
+  await restoreBackup(device, createBackupWithEntries([NOTE]));
+
+  expect(device.stores.feedback.toast).toMatchObject({ text: 'Restore complete' });
+});
+
 describe('entries', () => {
   const editedNote = { ...NOTE, note: 'Edited', updatedAt: LATER_TIMESTAMP };
   const movedNote = { ...editedNote, occurredAt: '2027-01-05T08:00:00-08:00' };

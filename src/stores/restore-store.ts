@@ -87,7 +87,7 @@ export class RestoreStore extends OperationStore<RestorePreview | RestoreResult>
     writeIfChanged(presets, mergeNamedItems(presets.value, backup.presets).items);
     writeIfChanged(settings, mergeSettings(settings.value, backup.settings));
     const disabledReminderCount = this.writeReminders(backup, plan);
-    feedback.playHaptic('success');
+    feedback.showSuccess('Restore complete');
     return { status: 'done', disabledReminderCount, ...countMergeChanges(plan) };
   }
 
