@@ -110,5 +110,6 @@ export class RestoreStore extends OperationStore<RestorePreview | RestoreResult>
       health.importedEntries.indexEntries(entries),
     );
     yield* runSubtask(0.3, 1, indexTask);
+    health.handleRestore();
   }
 }
