@@ -98,7 +98,7 @@ describe('changes in the health store', () => {
     health.addSamples([createSampleFixture('restingHeartRate', { value: 71 })]);
     await sync.runSync();
 
-    void stores.restore.restoreBackup(backup).then(() => stores.health.handleRestore());
+    void stores.restore.restoreBackup(backup);
     await jest.advanceTimersByTimeAsync(1000);
 
     expect(stores.restore.state).toMatchObject({ status: 'done' });
