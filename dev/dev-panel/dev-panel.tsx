@@ -5,8 +5,8 @@ import { CrashReportingSection } from './crash-reporting-section';
 import { DisplaySection } from './display-section';
 import { HealthSection } from './health-section';
 import { NotificationSection } from './notification-section';
-import { StandingTestSection } from './standing-test-section';
 import { SharingSection } from './sharing-section';
+import { StandingTestSection } from './standing-test-section';
 import { StorageSection } from './storage-section';
 import type { Preview } from '../preview/create-preview';
 

@@ -3,7 +3,7 @@ import type { SeededRandom } from './seeded-random';
 import { deriveCheckInId } from '../../src/domain/check-in/check-in-entry';
 import type { Entry } from '../../src/domain/entries/entry';
 import { DEFAULT_SYMPTOMS } from '../../src/domain/symptoms/symptom';
-import type { EntryDraft } from '../../src/stores/entry-actions-store';
+import type { EntryDraft } from '../../src/stores/journal/entry-actions-store';
 
 const CHECK_IN_HOUR = 21;
 const CHECK_IN_PROBABILITY = 0.92;

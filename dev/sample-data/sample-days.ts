@@ -4,7 +4,7 @@ import { createRandomId } from '../../src/domain/ids';
 import { MAX_SEVERITY } from '../../src/domain/symptoms/severity';
 import { addDays, type LocalDate } from '../../src/domain/time/local-date';
 import { combineDateAndTime, toUtcTimestamp } from '../../src/domain/time/zoned-timestamp';
-import type { EntryDraft } from '../../src/stores/entry-actions-store';
+import type { EntryDraft } from '../../src/stores/journal/entry-actions-store';
 
 /** One day of an invented person with POTS, from which each entry kind derives its values. */
 export interface SampleDay {

@@ -2,7 +2,7 @@ import { createSampleEntry, type SampleDay } from './sample-days';
 import type { SeededRandom } from './seeded-random';
 import type { Entry } from '../../src/domain/entries/entry';
 import type { EpisodeType } from '../../src/domain/episodes/episode-entry';
-import type { EntryDraft } from '../../src/stores/entry-actions-store';
+import type { EntryDraft } from '../../src/stores/journal/entry-actions-store';
 
 const EPISODE_PROBABILITY_PER_DIZZINESS_POINT = 0.035;
 

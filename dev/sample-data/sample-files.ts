@@ -10,7 +10,7 @@ import { serializeBackup } from '../../src/domain/backup/backup-file';
 import { completeTask } from '../../src/domain/tasks/task';
 import { addDays } from '../../src/domain/time/local-date';
 import { getLocalDate, toZonedTimestamp } from '../../src/domain/time/zoned-timestamp';
-import { readJournalData } from '../../src/stores/journal-tasks';
+import { readJournalData } from '../../src/stores/backup/journal-tasks';
 import { RootStore } from '../../src/stores/root-store';
 import { createFakeServices, type FakeServices } from '../fakes/create-fake-services';
 import type { FakeClock } from '../fakes/fake-clock';

@@ -5,7 +5,7 @@ import type { Entry } from '../../src/domain/entries/entry';
 import type { DoseStatus } from '../../src/domain/medications/medication-entry';
 import { deriveSymptomId } from '../../src/domain/symptoms/symptom';
 import type { Position } from '../../src/domain/vitals/measurements';
-import type { EntryDraft } from '../../src/stores/entry-actions-store';
+import type { EntryDraft } from '../../src/stores/journal/entry-actions-store';
 
 type TimedDraft = [hour: number, draft: EntryDraft];
 

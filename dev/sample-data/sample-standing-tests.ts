@@ -8,7 +8,7 @@ import {
 } from '../../src/domain/standing-test/standing-test-entry';
 import { deriveSymptomId } from '../../src/domain/symptoms/symptom';
 import { SECONDS_PER_MINUTE } from '../../src/domain/time/duration';
-import type { EntryDraft } from '../../src/stores/entry-actions-store';
+import type { EntryDraft } from '../../src/stores/journal/entry-actions-store';
 
 const TEST_INTERVAL_DAYS = 7;
 const STOPPED_TEST_CYCLE = { intervalDays: 42, offsetDays: 21 };

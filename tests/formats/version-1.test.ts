@@ -6,7 +6,7 @@ import { FakeKeyValueStore } from '../../dev/fakes/fake-key-value-store';
 import { ENTRY_KINDS } from '../../src/domain/entries/entry';
 import { completeTask } from '../../src/domain/tasks/task';
 import { SampleDateIndex } from '../../src/storage/sample-date-index';
-import { readJournalData } from '../../src/stores/journal-tasks';
+import { readJournalData } from '../../src/stores/backup/journal-tasks';
 import { createTestStores } from '../support/create-test-stores';
 import { previewImport, restoreBackup } from '../support/file-actions';
 import { BEARABLE_HEADER } from '../support/import-fixtures';

@@ -6,7 +6,7 @@ import { useAnnouncement } from './use-announcement';
 import { IMPORT_APPEARANCE } from '../../components/backup-appearances';
 import type { DateOrder } from '../../domain/import/date-parser';
 import { formatDate } from '../../domain/locale/format-date';
-import type { DateOrderQuestion } from '../../stores/import-store';
+import type { DateOrderQuestion } from '../../stores/backup/import-store';
 import { useStores } from '../../stores/store-context';
 import { EmptyState } from '../../ui/empty-state';
 import { ListCard } from '../../ui/list-card';

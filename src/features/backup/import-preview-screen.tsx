@@ -6,7 +6,7 @@ import { listOmissions, OmittedDataSection } from './omitted-data-section';
 import { ScaleConversion } from './scale-conversion';
 import { IMPORT_APPEARANCE } from '../../components/backup-appearances';
 import { formatEntryCount } from '../../domain/backup/entry-summary';
-import type { ImportPreview } from '../../stores/import-store';
+import type { ImportPreview } from '../../stores/backup/import-store';
 import { useStores } from '../../stores/store-context';
 import { Button } from '../../ui/button';
 import { Footnote } from '../../ui/footnote';

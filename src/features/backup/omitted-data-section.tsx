@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { formatEntryCount } from '../../domain/backup/entry-summary';
 import { groupSkippedRows } from '../../domain/import/skipped-rows';
 import { formatCount } from '../../domain/locale/format-number';
-import type { ImportPreview } from '../../stores/import-store';
+import type { ImportPreview } from '../../stores/backup/import-store';
 import { ListCard } from '../../ui/list-card';
 import { InfoRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from './use-announcement';
-import type { Progress } from '../../stores/operation-store';
+import type { Progress } from '../../stores/backup/operation-store';
 import { Card } from '../../ui/card';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';

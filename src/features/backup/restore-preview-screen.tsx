@@ -7,7 +7,7 @@ import { MergeCountsCard } from './merge-counts-card';
 import { RESTORE_APPEARANCE } from '../../components/backup-appearances';
 import { formatDate } from '../../domain/locale/format-date';
 import { getLocalDate } from '../../domain/time/zoned-timestamp';
-import type { RestorePreview } from '../../stores/restore-store';
+import type { RestorePreview } from '../../stores/backup/restore-store';
 import { useStores } from '../../stores/store-context';
 import { Button } from '../../ui/button';
 import { Footnote } from '../../ui/footnote';

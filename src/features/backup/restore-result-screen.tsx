@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { MergeCountsCard } from './merge-counts-card';
 import { SuccessScreen } from './status-screens';
 import { formatCount } from '../../domain/locale/format-number';
-import type { RestoreResult } from '../../stores/restore-store';
+import type { RestoreResult } from '../../stores/backup/restore-store';
 import { Banner } from '../../ui/banner';
 import { Footnote } from '../../ui/footnote';
 

@@ -5,7 +5,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 
 import { ProgressCard } from './progress-card';
 import { useAnnouncement } from './use-announcement';
-import type { Failure, Progress } from '../../stores/operation-store';
+import type { Failure, Progress } from '../../stores/backup/operation-store';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { StackScreen } from '../../ui/screen/stack-screen';

@@ -6,7 +6,7 @@ import type { Form } from '../../components/forms/use-form';
 import type { MedicationFormValues } from '../../domain/medications/medication-form';
 import { getDoseOptionKey } from '../../domain/reminders/dose-choice';
 import { formatDoseTime } from '../../domain/reminders/format-reminder';
-import type { DoseSelection } from '../../stores/dose-store';
+import type { DoseSelection } from '../../stores/reminders/dose-store';
 import { useStores } from '../../stores/store-context';
 import { Banner } from '../../ui/banner';
 import { Chip } from '../../ui/chip';

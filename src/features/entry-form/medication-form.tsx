@@ -19,7 +19,7 @@ import {
   createMedicationFormValues,
   parseMedicationForm,
 } from '../../domain/medications/medication-form';
-import type { DoseSelection } from '../../stores/dose-store';
+import type { DoseSelection } from '../../stores/reminders/dose-store';
 import { useStores } from '../../stores/store-context';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { FieldError } from '../../ui/fields/field-error';

@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
 import { EMPTY_FILTER, isFilterActive } from '../../domain/entries/entry-filter';
-import type { HistorySnapshot } from '../../stores/history-store';
+import type { HistorySnapshot } from '../../stores/journal/history-store';
 import { useStores } from '../../stores/store-context';
 import { EmptyState } from '../../ui/empty-state';
 import { LoadingIndicator } from '../../ui/loading-indicator';

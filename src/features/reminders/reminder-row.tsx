@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { KIND_APPEARANCES } from '../../components/entry-appearance';
 import { formatSchedule } from '../../domain/reminders/format-reminder';
 import { getReminderMedicationId, type Reminder } from '../../domain/reminders/reminder';
-import type { ReminderStatus } from '../../stores/reminder-scheduler-store';
+import type { ReminderStatus } from '../../stores/reminders/reminder-scheduler-store';
 import { useStores } from '../../stores/store-context';
 import { announceMessage } from '../../ui/announce-message';
 import { ControlRow } from '../../ui/control-row';

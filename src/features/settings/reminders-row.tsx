@@ -3,7 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
-import type { ReminderStatus } from '../../stores/reminder-scheduler-store';
+import type { ReminderStatus } from '../../stores/reminders/reminder-scheduler-store';
 import { useStores } from '../../stores/store-context';
 import { ListRow } from '../../ui/list-row';
 

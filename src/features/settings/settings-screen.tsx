@@ -5,9 +5,9 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
-import { RemindersRow } from './reminders-row';
 import { BackupRow } from './backup-row';
 import { HealthSection } from './health-section';
+import { RemindersRow } from './reminders-row';
 import { IMPORT_APPEARANCE } from '../../components/backup-appearances';
 import { KIND_APPEARANCES, PRESET_APPEARANCE } from '../../components/entry-appearance';
 import { themePreferenceSchema } from '../../domain/settings/settings';

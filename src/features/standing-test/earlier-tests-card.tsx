@@ -9,7 +9,7 @@ import { formatDate } from '../../domain/locale/format-date';
 import { formatSignedInteger } from '../../domain/locale/format-number';
 import type { StandingTestEntry } from '../../domain/standing-test/standing-test-entry';
 import { summarizeStandingTest } from '../../domain/standing-test/summarize-standing-test';
-import { findEarlierTests } from '../../stores/find-earlier-tests';
+import { findEarlierTests } from '../../stores/standing-test/find-earlier-tests';
 import { useStores } from '../../stores/store-context';
 import { Card } from '../../ui/card';
 import { Columns } from '../../ui/columns';

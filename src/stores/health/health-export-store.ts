@@ -10,7 +10,7 @@ import {
 import type { HealthReading } from '../../domain/health/health-reading';
 import { RejectedReadingError } from '../../services/health-service';
 import { createExportQueueRepository } from '../../storage/health-repositories';
-import type { EntryChange } from '../journal-store';
+import type { EntryChange } from '../journal/journal-store';
 import { PersistedValue } from '../persisted-value';
 import type { RootStore } from '../root-store';
 

@@ -14,7 +14,7 @@ import type { HealthProvider } from '../../domain/health/health-provider';
 import { MS_PER_DAY } from '../../domain/time/duration';
 import type { HealthAvailability } from '../../services/health-service';
 import { createHealthConnectionRepository } from '../../storage/health-repositories';
-import type { EntryChange } from '../journal-store';
+import type { EntryChange } from '../journal/journal-store';
 import type { RootStore } from '../root-store';
 
 type Dependencies = Pick<

@@ -6,7 +6,7 @@ import { isImportedEntry, type ImportedEntry } from '../../domain/health/importe
 import { planSync, type SampleChanges } from '../../domain/health/sync-plan';
 import { addDays } from '../../domain/time/local-date';
 import { SampleDateIndex } from '../../storage/sample-date-index';
-import type { EntryChange } from '../journal-store';
+import type { EntryChange } from '../journal/journal-store';
 import type { RootStore } from '../root-store';
 
 /** Keeps the journal's health-store entries and their indexes consistent. A failed write throws. */
