@@ -31,3 +31,18 @@ export function* detectDateOrder(
   const dateOrder = revealedOrders.size === 1 ? [...revealedOrders][0] : undefined;
   return { dateOrder, ambiguousDate };
 }
+
+const SHORT_DATE_PATTERN = /^(\d\d)[./-](\d\d?)[./-](\d\d?)(?!\d)/;
+
+/**
+ * Returns a date such as 26/02/03 if the file's dates appear to begin with a two-digit year. Their
+ * last part then changes more often than the other two, as a day does and a year does not.
+ */
+export function findYearFirstDate(dateCells: readonly string[]): string | undefined {
+  const matches = dateCells
+    .map((cell) => SHORT_DATE_PATTERN.exec(cell.trim()))
+    .filter((match) => match !== null);
+  const countValues = (partIndex: number): number =>
+    new Set(matches.map((match) => match[partIndex])).size;
+  return countValues(3) > Math.max(countValues(1), countValues(2)) ? matches[0]?.[0] : undefined;
+}

@@ -1,6 +1,6 @@
 import { cleanCell } from './cell-text';
 import { readCsvRows } from './csv-rows';
-import { detectDateOrder, type AmbiguousDate } from './date-order';
+import { detectDateOrder, findYearFirstDate, type AmbiguousDate } from './date-order';
 import { DateParser, type DateOrder } from './date-parser';
 import { EntryCollector } from './entry-collector';
 import { findHeader, formatMissingColumns } from './find-header';
@@ -114,6 +114,11 @@ export function* parseImportFileInSteps(text: string, options: ImportOptions): T
   const dateParser = new DateParser(options.locale);
   const dateIndex = columnIndexes.date ?? 0;
   const dateCells = dataRows.map((cells) => cells[dateIndex] ?? '');
+  const yearFirstDate = findYearFirstDate(dateCells);
+  if (yearFirstDate) {
+    const message = `The year in dates such as ${yearFirstDate} could be first or last. Save the file with four-digit years.`;
+    return { status: 'invalid', message };
+  }
   const { dateOrder = options.dateOrder, ambiguousDate } = yield* runSubtask(
     0.1,
     0.2,

@@ -103,3 +103,15 @@ describe('date order', () => {
     ]);
   });
 });
+
+test('refuses dates that appear to begin with a two-digit year', () => {
+  const result = parseImportFile(createLines('26/02/03', '26/02/04').join('\n'), IMPORT_OPTIONS);
+
+  expect(result.message).toBe(
+    'The year in dates such as 26/02/03 could be first or last. Save the file with four-digit years.',
+  );
+});
+
+test('accepts two-digit years across a new year', () => {
+  expect(parseCsvLines(createLines('31/12/25', '01/01/26')).entries).toHaveLength(2);
+});
