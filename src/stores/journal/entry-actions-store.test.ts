@@ -60,3 +60,12 @@ test('offers a failed undo again', async () => {
 
   expect(app.stores.journal.getEntries(TODAY)).toEqual([FIRST_ENTRY]);
 });
+
+test('saves only the note of a health entry that a sync removed during the edit', () => {
+  const { stores } = createJournal([]);
+  const removedEntry = createEntryFixture('vitals', { source: 'health', restingHeartRate: 60 });
+
+  stores.entryActions.updateEntry(removedEntry, { ...removedEntry, note: 'Slept badly' });
+
+  expect(stores.journal.getEntries(TODAY)).toMatchObject([{ kind: 'note', note: 'Slept badly' }]);
+});

@@ -38,6 +38,16 @@ export class EntryActionsStore {
   /** Keeps the fields that `draft` omits. Throws if the write fails. */
   updateEntry(previousEntry: Entry, draft: EntryDraft): void {
     const { device, journal, feedback } = this.root;
+    const isSampleRemoved =
+      previousEntry.source === 'health' &&
+      !journal.findEntry(getEntryDate(previousEntry), previousEntry.id);
+    if (isSampleRemoved) {
+      // A sync removed the sample while its form was open, so only the note is left to save.
+      if (draft.note)
+        this.addEntry({ kind: 'note', note: draft.note, occurredAt: previousEntry.occurredAt });
+      return;
+    }
+
     const entry: Entry = {
       ...previousEntry,
       ...draft,
