@@ -48,6 +48,12 @@ body #root,
   touch-action: pan-y !important;
 }
 
+/* On a phone a covered screen keeps its size. At size 0, a virtualized list renders every row. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .visually-hidden {
   position: fixed;
   width: 1px;

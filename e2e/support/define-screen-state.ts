@@ -13,7 +13,7 @@ function scrollOnePage(page: Page): Promise<boolean> {
     const scrollView = [...document.querySelectorAll('#root div')].findLast(
       (element) =>
         getComputedStyle(element).overflowY === 'auto' &&
-        element.checkVisibility() &&
+        element.checkVisibility({ visibilityProperty: true }) &&
         !element.closest('[aria-hidden="true"], [inert]'),
     );
     if (!scrollView) return false;

@@ -1,11 +1,15 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { DayItemRow } from './day-item-row';
 import { buildDayItems } from '../domain/entries/day-items';
 import type { Entry } from '../domain/entries/entry';
 import { ListCard } from '../ui/list-card';
 
-export function DayEntriesCard({ entries }: { entries: readonly Entry[] }): ReactNode {
+export const DayEntriesCard = memo(function DayEntriesCard({
+  entries,
+}: {
+  entries: readonly Entry[];
+}): ReactNode {
   return (
     <ListCard>
       {buildDayItems(entries).map((item) => (
@@ -13,4 +17,4 @@ export function DayEntriesCard({ entries }: { entries: readonly Entry[] }): Reac
       ))}
     </ListCard>
   );
-}
+});

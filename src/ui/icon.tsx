@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from './colors';
@@ -13,11 +13,16 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactNode {
+// Memoized, because a form re-renders on each change and an SVG is its most expensive part.
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 20,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});

@@ -37,10 +37,10 @@ export const CalendarGrid = observer(function CalendarGrid({
           </Text>
         ))}
       </View>
-      {listMonthWeeks(selectedDate, locale.firstWeekday).map((week) => (
-        <View key={week[0]} style={styles.week}>
-          {week.map((date) => (
-            <View key={date} style={styles.column}>
+      {listMonthWeeks(selectedDate, locale.firstWeekday).map((week, weekIndex) => (
+        <View key={weekIndex} style={styles.week}>
+          {week.map((date, columnIndex) => (
+            <View key={columnIndex} style={styles.column}>
               {isSameMonth(date, selectedDate) && (
                 <CalendarDayCell
                   date={date}

@@ -4,7 +4,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import List from 'lucide-react-native/icons/list';
 import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,7 +30,16 @@ export function TabBar({ state }: Pick<BottomTabBarProps, 'state'>): ReactNode {
   const router = useRouter();
   const { colors } = useTheme();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm);
-  const selectedRouteName = state.routes[state.index]?.name;
+  // A press selects its tab at once, and applies until the navigation state changes.
+  const [press, setPress] = useState<{ routeName: string; state: typeof state }>();
+  const selectedRouteName =
+    press?.state === state ? press.routeName : state.routes[state.index]?.name;
+
+  function selectTab(routeName: string, href: string): void {
+    setPress({ routeName, state });
+    router.navigate(href, { inTransition: true });
+  }
+
   return (
     <View
       {...BAR_ROLE_PROPS}
@@ -49,7 +58,7 @@ export function TabBar({ state }: Pick<BottomTabBarProps, 'state'>): ReactNode {
             role={TAB_ROLE}
             label={title}
             aria-selected={isSelected}
-            onPress={() => router.navigate(href)}
+            onPress={() => selectTab(routeName, href)}
             style={styles.tab}
           >
             <View
