@@ -163,6 +163,6 @@ export const BEARABLE_FORMAT: ImportFormat = {
     { label: 'detail', columns: ['name'] },
   ],
   conversionNote:
-    'A part of the day becomes its midpoint, and a row without a time is placed at noon. Sleep quality goes into that day’s check-in. Period days and factors become its triggers, except factors marked “None”.',
+    'A time such as “am” becomes mid-morning, and a row without a time is placed at noon. Sleep quality goes into that day’s check-in. Period days and factors become its triggers, except factors marked “None”.',
   readRow: readBearableRow,
 };

@@ -121,11 +121,11 @@ export const BLOOD_PRESSURE_FORMAT: ImportFormat = {
   requirements: [
     { label: 'Date', columns: ['date'] },
     {
-      label: 'Systolic and Diastolic, or Pulse',
+      label: 'either Pulse or Systolic and Diastolic',
       columns: MEASUREMENT_COLUMN_ALIASES.map(([column]) => column),
     },
   ],
   conversionNote:
-    'Readings keep their values. A part of the day becomes its midpoint, and a row without a time is placed at noon.',
+    'Readings keep their values. A time such as “morning” becomes mid-morning, and a row without a time is placed at noon.',
   readRow: readBloodPressureRow,
 };

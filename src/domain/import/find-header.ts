@@ -71,8 +71,8 @@ export function findHeader(text: string): HeaderMatch | undefined {
 
 export function formatMissingColumns(closestMatch: HeaderMatch | undefined): string {
   const { missingLabels } = closestMatch ?? matchColumns([], BLOOD_PRESSURE_FORMAT);
-  const labelsText = missingLabels.join('; ');
+  const labelsText = missingLabels.join(' and ');
   if (!closestMatch)
     return `It isn’t an export from Visible or Bearable. A spreadsheet must be saved as CSV UTF-8, with these columns: ${labelsText}.`;
-  return `${missingLabels.length === 1 ? 'This column is' : 'These columns are'} missing: ${labelsText}.`;
+  return `Some columns are missing. The file needs ${labelsText}.`;
 }

@@ -52,11 +52,14 @@ test('reads every row of a file that spans several batches', () => {
 test.each([
   [' \n', 'The file is empty.'],
   ['Date,Pulse\n', 'The file has column names but no rows.'],
-  ['Systolic,Diastolic\n112,72', 'This column is missing: Date.'],
-  ['Date,Weight\n2026-02-03,61', 'This column is missing: Systolic and Diastolic, or Pulse.'],
+  ['Systolic,Diastolic\n112,72', 'Some columns are missing. The file needs Date.'],
+  [
+    'Date,Weight\n2026-02-03,61',
+    'Some columns are missing. The file needs either Pulse or Systolic and Diastolic.',
+  ],
   [
     'observation_date,tracker_name',
-    'These columns are missing: tracker_category; observation_value.',
+    'Some columns are missing. The file needs tracker_category and observation_value.',
   ],
   [
     'Date,Pulse,Notes\n2026-02-03,70,"dizzy\n2026-02-04,71,',
@@ -68,7 +71,7 @@ test.each([
 
 test('names the columns that a spreadsheet needs when no column is known', () => {
   expect(parseImportFile('Name,City\nAda,London', IMPORT_OPTIONS).message).toMatch(
-    'these columns: Date; Systolic and Diastolic, or Pulse.',
+    'these columns: Date and either Pulse or Systolic and Diastolic.',
   );
 });
 

@@ -45,6 +45,6 @@ export function formatUnmetRequirement(analysis: PatternAnalysis): {
   }
   return {
     title,
-    message: `Your days are too alike to compare so far. How you felt, and something like fluid, sleep or exercise, each need ${MIN_NON_MODAL_DAY_COUNT} days that differ from the usual.`,
+    message: `Your days are too alike to compare so far. Patterns need ${MIN_NON_MODAL_DAY_COUNT} days when you felt different from usual, and ${MIN_NON_MODAL_DAY_COUNT} when something like fluid, sleep or exercise was different.`,
   };
 }

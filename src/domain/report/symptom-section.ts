@@ -102,7 +102,7 @@ export function buildSymptomTable(
     emptyText: 'No symptoms logged.',
     footnote:
       rows.length > 0
-        ? 'Days and counts are of ratings above 0. Averages include ratings of 0.'
+        ? 'Days and counts leave out ratings of 0. Averages include them.'
         : undefined,
   };
 }
