@@ -15,6 +15,9 @@ export interface LaunchOptions {
 
 /** Drives the preview by role and accessible name. A string name must match exactly. */
 export class AppDriver {
+  /** Matches the console errors that a test provokes on purpose. */
+  expectedErrorPattern: RegExp | undefined;
+
   constructor(
     readonly page: Page,
     private readonly textScale: number,

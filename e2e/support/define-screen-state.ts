@@ -5,6 +5,7 @@ import { test } from './fixtures';
 import { listAxeViolations } from './list-axe-violations';
 
 const ANIMATION_SETTLE_MS = 500;
+const SCROLL_SETTLE_MS = 150;
 const MAX_SCROLL_PAGE_COUNT = 6;
 
 /** Scrolls the frontmost vertical scroll view by most of its height. Returns false at its end. */
@@ -30,6 +31,7 @@ async function captureScrollPages(page: Page, pathPrefix: string) {
       style: '.dev-panel-toggle { display: none }',
     });
     if (!(await scrollOnePage(page))) return;
+    await page.waitForTimeout(SCROLL_SETTLE_MS);
   }
 }
 

@@ -10,10 +10,28 @@ const WEB_ONLY_RULES = [
   'aria-hidden-focus',
 ];
 
-/** A card shows a rating as "6/10" and speaks it as "6 of 10", which axe compares literally. */
-async function isSpokenRating(page: Page, ruleId: string, selector: string): Promise<boolean> {
+function normalizeWords(text: string): string {
+  return text
+    .toLowerCase()
+    .replaceAll('/', ' of ')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+/**
+ * Repeats axe's comparison of label and text for two cases that it misjudges: a rating shown as
+ * "6/10" is spoken as "6 of 10", and a row at the edge of the screen shows only some of its lines.
+ */
+async function isLabelMatching(page: Page, ruleId: string, selector: string): Promise<boolean> {
   if (ruleId !== 'label-content-name-mismatch') return false;
-  return / \d+\/(10|5|3)/.test((await page.locator(selector).first().textContent()) ?? '');
+  const { label, text } = await page
+    .locator(selector)
+    .first()
+    .evaluate((element: HTMLElement) => ({
+      label: element.ariaLabel ?? '',
+      text: element.innerText,
+    }));
+  return normalizeWords(label).includes(normalizeWords(text));
 }
 
 export async function listAxeViolations(page: Page): Promise<string[]> {
@@ -25,7 +43,7 @@ export async function listAxeViolations(page: Page): Promise<string[]> {
   const descriptions: string[] = [];
   for (const { id, nodes } of violations) {
     for (const { target, html, failureSummary } of nodes) {
-      if (!(await isSpokenRating(page, id, String(target[0]))))
+      if (!(await isLabelMatching(page, id, String(target[0]))))
         descriptions.push(`${id}: ${html} ${failureSummary}`);
     }
   }
