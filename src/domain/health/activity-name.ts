@@ -15,9 +15,9 @@ export function formatActivityName(constantName: string | undefined): string {
   if (constantName === undefined || /^other/i.test(constantName)) return GENERIC_ACTIVITY_NAME;
   const irregularName = IRREGULAR_ACTIVITY_NAMES[constantName];
   if (irregularName) return irregularName;
-  const words = constantName
+  const lowercaseName = constantName
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .replaceAll('_', ' ')
     .toLowerCase();
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return lowercaseName.charAt(0).toUpperCase() + lowercaseName.slice(1);
 }

@@ -80,8 +80,9 @@ describe('medications', () => {
     const entries = doseFields.map((fields, index) =>
       createJanuaryEntry(index + 1, 'medication', fields),
     );
-    const arrange = (stores) => stores.medications.saveItem({ ...MIDODRINE, ...medicationFields });
-    return createTestReport(entries, { arrange }).medications.rows;
+    const saveMedication = (stores) =>
+      stores.medications.saveItem({ ...MIDODRINE, ...medicationFields });
+    return createTestReport(entries, { arrange: saveMedication }).medications.rows;
   }
 
   test('lists an active medication without doses', () => {
