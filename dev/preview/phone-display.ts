@@ -18,7 +18,8 @@ export function hasSystemBars(): boolean {
 function applyTextScale(textScale: number): void {
   const rules = Object.values(TEXT_VARIANTS).map(({ fontSize, lineHeight, maxScale }) => {
     const scale = Math.min(textScale, maxScale);
-    return `#root [style*="font-size: ${fontSize}px"] {
+    // react-native-svg ignores the system text scale, so the selector excludes SVG text.
+    return `#root [style*="font-size: ${fontSize}px"]:not(svg *) {
       font-size: ${fontSize * scale}px !important;
       line-height: ${lineHeight * scale}px !important;
     }`;

@@ -15,7 +15,7 @@ export interface CheckInScale {
 function createLevelScale(labels: readonly string[]): CheckInScale {
   return {
     steps: [...labels.keys()],
-    hint: `0 ${labels[0]} · ${MAX_LEVEL} ${labels[MAX_LEVEL]}`,
+    hint: `0 ${labels[0]} · ${MAX_LEVEL}\u00a0${labels[MAX_LEVEL]}`,
     getLabel: (level) => labels[level],
     formatValue: (level) => `${level} of ${MAX_LEVEL}`,
   };

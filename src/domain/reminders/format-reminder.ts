@@ -5,7 +5,12 @@ import { formatDate, formatRelativeDate, formatTime } from '../locale/format-dat
 import type { Locale } from '../locale/locale';
 import { computeNextTriggerMs } from '../notifications/notification';
 import { addDays, type LocalDate } from '../time/local-date';
-import { getLocalDate, getLocalTime, toZonedTimestamp } from '../time/zoned-timestamp';
+import {
+  getLocalDate,
+  getLocalTime,
+  toZonedTimestamp,
+  type LocalTime,
+} from '../time/zoned-timestamp';
 
 const REFERENCE_SUNDAY = '2023-01-01';
 
@@ -22,6 +27,11 @@ export function formatWeekday(
   return formatDate(addDays(REFERENCE_SUNDAY, weekday), format, locale);
 }
 
+/** A no-break space keeps "7:00 AM" on one line. */
+function formatNonBreakingTime(time: LocalTime, locale: Locale): string {
+  return formatTime(time, locale).replace(/\s/g, '\u00a0');
+}
+
 /** Returns "Every day · 7:00 AM, 11:00 AM" or "Mon, Wed, Fri · 8:30 AM". */
 export function formatSchedule({ times, weekdays }: ReminderSchedule, locale: Locale): string {
   const daysText = isEveryDay(weekdays)
@@ -30,8 +40,7 @@ export function formatSchedule({ times, weekdays }: ReminderSchedule, locale: Lo
         .filter((weekday) => weekdays.includes(weekday))
         .map((weekday) => formatWeekday(weekday, 'shortWeekday', locale))
         .join(', ');
-  // A no-break space keeps "7:00 AM" on one line.
-  const timeTexts = times.map((time) => formatTime(time, locale).replace(/\s/g, '\u00a0'));
+  const timeTexts = times.map((time) => formatNonBreakingTime(time, locale));
   return `${daysText} · ${timeTexts.join(', ')}`;
 }
 
@@ -64,5 +73,5 @@ export function formatNextOccurrence(
   const date = getLocalDate(timestamp);
   const dateText =
     date === addDays(today, 1) ? 'Tomorrow' : formatRelativeDate(date, today, locale);
-  return `${dateText} at ${formatTime(getLocalTime(timestamp), locale)}`;
+  return `${dateText} at ${formatNonBreakingTime(getLocalTime(timestamp), locale)}`;
 }

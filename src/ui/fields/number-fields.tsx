@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Columns } from '../columns';
 import { Text } from '../text';
 import { spacing } from '../tokens';
+import { useIsStackedLayout } from '../use-is-stacked-layout';
 import { FieldError } from './field-error';
 import { FieldGroup } from './field-group';
 import { InputBox, type InputBinding } from './input-box';
@@ -29,8 +30,9 @@ function NumberInput({ label, unit, isInteger, ...inputProps }: NumberField): Re
   );
 }
 
-/** One to three labelled number inputs in a row, with their errors below the row. */
+/** One to three labelled number inputs. Errors follow the row, or each input when stacked. */
 export function NumberFields({ fields }: { fields: readonly NumberField[] }): ReactNode {
+  const isStacked = useIsStackedLayout();
   return (
     <FieldGroup>
       <Columns>
@@ -40,12 +42,11 @@ export function NumberFields({ fields }: { fields: readonly NumberField[] }): Re
               {field.label}
             </Text>
             <NumberInput {...field} />
+            {isStacked && <FieldError error={field.error} />}
           </View>
         ))}
       </Columns>
-      {fields.map((field) => (
-        <FieldError key={field.label} error={field.error} />
-      ))}
+      {!isStacked && fields.map((field) => <FieldError key={field.label} error={field.error} />)}
     </FieldGroup>
   );
 }
