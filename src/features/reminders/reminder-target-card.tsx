@@ -67,7 +67,7 @@ export const ReminderTargetCard = observer(function ReminderTargetCard({
         />
       </ChipRow>
       <Text variant="caption" color="textSecondary">
-        With a medication, you can log each dose in one tap, on Today or from the notification.
+        Choose a medication to log each dose in one tap, on Today or from the notification.
       </Text>
     </Card>
   );

@@ -23,6 +23,7 @@ import { FieldLabel } from '../../ui/fields/field-label';
 import { InfoRow } from '../../ui/list-row';
 import { Switch } from '../../ui/switch';
 import { spacing } from '../../ui/tokens';
+import { useIsStackedLayout } from '../../ui/use-is-stacked-layout';
 
 const REPEAT_OPTIONS = ['daily', 'weekly'] as const;
 const REPEAT_LABELS = { daily: 'Every day', weekly: 'Some days' };
@@ -34,6 +35,7 @@ export const ScheduleCard = observer(function ScheduleCard({
 }): ReactNode {
   const { device, reminderScheduler } = useStores();
   const { lastTickMs, timeZone, locale } = device;
+  const weekdayCellStyle = useIsStackedLayout() ? styles.twoColumnCell : styles.fourColumnCell;
 
   function formatStatus(): string {
     if (!values.isEnabled) return 'Off until you switch it on';
@@ -59,14 +61,15 @@ export const ScheduleCard = observer(function ScheduleCard({
         {values.repeat === 'weekly' && (
           <ChipRow>
             {listLocaleWeekdays(locale).map((weekday) => (
-              <Chip
-                key={weekday}
-                role="checkbox"
-                title={formatWeekday(weekday, 'shortWeekday', locale)}
-                label={formatWeekday(weekday, 'longWeekday', locale)}
-                isSelected={values.weekdays.includes(weekday)}
-                onPress={() => setFields({ weekdays: toggleItem(values.weekdays, weekday) })}
-              />
+              <View key={weekday} style={weekdayCellStyle}>
+                <Chip
+                  role="checkbox"
+                  title={formatWeekday(weekday, 'shortWeekday', locale)}
+                  label={formatWeekday(weekday, 'longWeekday', locale)}
+                  isSelected={values.weekdays.includes(weekday)}
+                  onPress={() => setFields({ weekdays: toggleItem(values.weekdays, weekday) })}
+                />
+              </View>
             ))}
           </ChipRow>
         )}
@@ -93,5 +96,8 @@ export const ScheduleCard = observer(function ScheduleCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
+  // Each minWidth leaves room for the column gaps.
+  twoColumnCell: { minWidth: '48.5%' },
+  fourColumnCell: { minWidth: '23.4%' },
   switchRow: { marginBottom: -spacing.md },
 });

@@ -1,6 +1,7 @@
 import { useRouter, type Href } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ContextFields } from './context-fields';
 import { MeasurementFieldsCard } from './measurement-fields-card';
@@ -28,6 +29,7 @@ import { FieldGroup } from '../../ui/fields/field-group';
 import { FieldLabel } from '../../ui/fields/field-label';
 import { TextField } from '../../ui/fields/text-field';
 import { Footnote } from '../../ui/footnote';
+import { spacing } from '../../ui/tokens';
 
 interface FinishedTestFormProps {
   /** The test to edit. Absent for a new test. */
@@ -81,7 +83,7 @@ const FinishedTestForm = observer(function FinishedTestForm({
       {MEASUREMENT_MINUTES.map((minute) => (
         <MeasurementFieldsCard key={minute} form={form} minute={minute} />
       ))}
-      <Card>
+      <Card style={styles.detailsCard}>
         <ContextFields
           context={form.values.context}
           onChange={(context) => form.setFields({ context })}
@@ -117,4 +119,8 @@ export const EditTestScreen = observer(function EditTestScreen(): ReactNode {
   const [entry] = useState(useRouteTest());
   if (!entry) return <MissingTestScreen />;
   return <FinishedTestForm entry={entry} onSaved={(resultHref) => router.dismissTo(resultHref)} />;
+});
+
+const styles = StyleSheet.create({
+  detailsCard: { gap: spacing.lg },
 });

@@ -10,6 +10,7 @@ import {
 } from '../../domain/standing-test/standing-test-entry';
 import { formatMinuteLabel } from '../../domain/standing-test/standing-test-labels';
 import { useTheme } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
 import { FONT_FAMILIES } from '../../ui/typography';
 
 const CHART_HEIGHT = 168;
@@ -101,5 +102,5 @@ export function HeartRateChart({ test, peakMinute }: HeartRateChartProps): React
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT },
+  chart: { height: CHART_HEIGHT, marginTop: spacing.xs },
 });

@@ -25,6 +25,7 @@ import { FieldGroup } from '../../ui/fields/field-group';
 import { FieldLabel } from '../../ui/fields/field-label';
 import { InputBox } from '../../ui/fields/input-box';
 import { spacing } from '../../ui/tokens';
+import { useIsStackedLayout } from '../../ui/use-is-stacked-layout';
 
 const FIELD_LABELS = {
   heartRate: HEART_RATE_RULE.label,
@@ -39,6 +40,7 @@ interface MeasurementFieldsCardProps {
 
 /** One measurement of a finished test. Each input's label names its minute, to be unique. */
 export function MeasurementFieldsCard({ form, minute }: MeasurementFieldsCardProps): ReactNode {
+  const isStacked = useIsStackedLayout();
   const isStanding = minute !== BASELINE_MINUTE;
   const minuteLabel = formatMinuteLabel(minute);
   const { symptomIdsByMinute } = form.values;
@@ -50,30 +52,34 @@ export function MeasurementFieldsCard({ form, minute }: MeasurementFieldsCardPro
     });
   }
 
+  function renderError(field: keyof typeof FIELD_LABELS): ReactNode {
+    return <FieldError key={field} error={form.errors[`${field}${minute}`]} />;
+  }
+
   return (
     <Card style={isStanding && styles.cardWithDisclosure}>
       <FieldGroup>
         <FieldLabel title={formatReadingTitle(minute)} isOptional={isStanding} />
         <Columns>
           {NUMBER_FIELDS.map((field) => (
-            <InputBox
-              key={field}
-              label={`${FIELD_LABELS[field]}, ${minuteLabel}`}
-              caption={FIELD_LABELS[field]}
-              variant="value"
-              inputMode="numeric"
-              returnKeyType="done"
-              {...form.bindText(`${field}${minute}`)}
-            />
+            <FieldGroup key={field}>
+              <InputBox
+                label={`${FIELD_LABELS[field]}, ${minuteLabel}`}
+                caption={FIELD_LABELS[field]}
+                variant="value"
+                inputMode="numeric"
+                returnKeyType="done"
+                {...form.bindText(`${field}${minute}`)}
+              />
+              {isStacked && renderError(field)}
+            </FieldGroup>
           ))}
         </Columns>
-        {NUMBER_FIELDS.map((field) => (
-          <FieldError key={field} error={form.errors[`${field}${minute}`]} />
-        ))}
+        {!isStacked && NUMBER_FIELDS.map(renderError)}
       </FieldGroup>
       {isStanding && (
         <Disclosure
-          title={`Symptoms at ${minuteLabel}`}
+          title={`Symptoms at ${minuteLabel.replace(' ', '\u00a0')}`}
           isInitiallyExpanded={symptomIds.length > 0}
         >
           <SymptomPicker role="checkbox" selectedIds={symptomIds} onPressSymptom={toggleSymptom} />

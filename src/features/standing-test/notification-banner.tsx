@@ -20,8 +20,8 @@ export const NotificationBanner = observer(function NotificationBanner(): ReactN
       <Banner
         icon={BellOff}
         tone="accent"
-        title="Notifications are off"
-        message="Keep the app open during the test, or allow notifications to be prompted outside it."
+        title="Notifications are turned off"
+        message="Keep the app open during the test, or allow notifications to get prompts in other apps."
         action={
           reminderScheduler.permission === 'blocked'
             ? {
@@ -38,9 +38,9 @@ export const NotificationBanner = observer(function NotificationBanner(): ReactN
     <Banner
       icon={AlarmClock}
       tone="accent"
-      title="Prompts can be late outside the app"
-      message="Keep the app open during the test, or allow alarms."
-      action={{ title: 'Allow alarms', onPress: () => void requestPermissions() }}
+      title="Prompts may arrive late"
+      message="Keep the app open during the test, or allow “Alarms & reminders” access."
+      action={{ title: 'Allow on-time prompts', onPress: () => void requestPermissions() }}
     />
   );
 });

@@ -42,7 +42,7 @@ export function PreparationStep(): ReactNode {
       <ListCard>
         <InfoRow
           icon={Bed}
-          title={`1. Lie down for ${REST_DURATION_MINUTES} minutes`}
+          title={`1. Lie down for ${REST_DURATION_MINUTES}\u00a0minutes`}
           subtitle="Keep your watch or cuff within reach."
         />
         <InfoRow

@@ -29,7 +29,7 @@ interface TableCell {
 const COLUMNS: { title: string; weight: number; getCell: (row: MeasurementRow) => TableCell }[] = [
   {
     title: 'Time',
-    weight: 3,
+    weight: 3.5,
     getCell: ({ minute, elapsedSeconds }) => ({
       value: formatMinuteLabel(minute),
       caption: elapsedSeconds !== undefined && `at ${formatTimerSeconds(elapsedSeconds)}`,
@@ -37,14 +37,14 @@ const COLUMNS: { title: string; weight: number; getCell: (row: MeasurementRow) =
   },
   {
     title: 'Heart rate',
-    weight: 3.6,
+    weight: 3.5,
     getCell: ({ heartRate, heartRateRise }) => ({
       value: heartRate,
       caption: heartRateRise !== undefined && formatSignedInteger(heartRateRise),
     }),
   },
   { title: 'Blood pressure', weight: 5, getCell: (row) => ({ value: formatBloodPressure(row) }) },
-  { title: 'Pulse pressure', weight: 5, getCell: (row) => ({ value: row.pulsePressure }) },
+  { title: 'Pulse pressure', weight: 4.8, getCell: (row) => ({ value: row.pulsePressure }) },
 ];
 
 const COLUMN_WEIGHTS = COLUMNS.map(({ weight }) => weight);

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SyncopeNotice } from '../../components/syncope-notice';
 import { stopReasonSchema, type StopReason } from '../../domain/standing-test/standing-test-entry';
 import { STOP_REASON_LABELS } from '../../domain/standing-test/standing-test-labels';
-import { ChoiceChips } from '../../ui/choice-chips';
+import { Chip } from '../../ui/chip';
+import { ChipRow } from '../../ui/chip-row';
 import { FieldGroup } from '../../ui/fields/field-group';
 import { FieldLabel } from '../../ui/fields/field-label';
 
@@ -17,14 +19,23 @@ export function StopReasonField({ title, stopReason, onChange }: StopReasonField
   return (
     <FieldGroup>
       <FieldLabel title={title} isOptional />
-      <ChoiceChips
-        options={stopReasonSchema.options}
-        getTitle={(option) => STOP_REASON_LABELS[option]}
-        value={stopReason}
-        onSelect={onChange}
-        onClear={() => onChange(undefined)}
-      />
+      <ChipRow>
+        {stopReasonSchema.options.map((option) => (
+          <View key={option} style={styles.cell}>
+            <Chip
+              title={STOP_REASON_LABELS[option]}
+              isSelected={option === stopReason}
+              onPress={() => onChange(option === stopReason ? undefined : option)}
+            />
+          </View>
+        ))}
+      </ChipRow>
       {stopReason === 'syncope' && <SyncopeNotice />}
     </FieldGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  // minWidth aligns two columns and leaves room for the column gap.
+  cell: { flexGrow: 1, minWidth: '48.5%', maxWidth: '100%' },
+});
