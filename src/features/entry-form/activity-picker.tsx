@@ -38,6 +38,8 @@ export function ActivityPicker({ selectedActivity, onSelect }: ActivityPickerPro
       ))}
       <AddItemButton
         label="Add an activity"
+        isLabelVisible
+        tone="exercise"
         renderSheet={(onClosed) => (
           <NameSheet
             title="New activity"

@@ -25,6 +25,7 @@ import { ChoiceChips } from '../../ui/choice-chips';
 import { FieldError } from '../../ui/fields/field-error';
 import { FieldGroup } from '../../ui/fields/field-group';
 import { TextField } from '../../ui/fields/text-field';
+import { Text } from '../../ui/text';
 
 interface MedicationFormProps {
   entry?: MedicationEntry;
@@ -69,6 +70,11 @@ export const MedicationForm = observer(function MedicationForm({
   return (
     <EntryFormLayout kind="medication" entry={entry} form={form}>
       <FieldGroup>
+        {selectableMedications.length === 0 && (
+          <Text variant="secondary" color="textSecondary">
+            No medications in your list. Add what you take, and it will be here next time.
+          </Text>
+        )}
         {selectableMedications.map(({ id, name, dose, isArchived }) => (
           <MedicationOption
             key={id}

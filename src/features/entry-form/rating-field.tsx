@@ -44,12 +44,7 @@ export function RatingField({
       <FieldLabel
         title={title}
         accessory={
-          <ValueText
-            variant="sheetTitle"
-            color={tone}
-            value={String(value ?? ' ')}
-            unit={caption}
-          />
+          <ValueText variant="sheetTitle" color={tone} value={String(value ?? '')} unit={caption} />
         }
       />
       <NumberGrid
