@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useAnnouncement } from './use-announcement';
 import { formatEntryCount, type EntrySummary } from '../../domain/backup/entry-summary';
 import { formatDate } from '../../domain/locale/format-date';
+import { preventDateWrap } from '../../domain/locale/prevent-wrap';
 import { useStores } from '../../stores/store-context';
 import { Card } from '../../ui/card';
 import { CardTitle } from '../../ui/card-title';
@@ -42,7 +43,7 @@ export const FileSummaryCard = observer(function FileSummaryCard({
         {dateRange && (
           <Text color="textSecondary">
             {[...new Set([dateRange.startDate, dateRange.endDate])]
-              .map((date) => formatDate(date, 'monthDayYear', locale))
+              .map((date) => preventDateWrap(formatDate(date, 'monthDayYear', locale)))
               .join(' – ')}
           </Text>
         )}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { formatEntryCount } from '../../domain/backup/entry-summary';
 import type { ImportRecord } from '../../domain/import/import-record';
 import { formatTimestamp } from '../../domain/locale/format-date';
+import { preventUnitWrap } from '../../domain/locale/prevent-wrap';
 import { toZonedTimestamp } from '../../domain/time/zoned-timestamp';
 import { useStores } from '../../stores/store-context';
 import { Button } from '../../ui/button';
@@ -22,7 +23,7 @@ export const ImportRecordRow = observer(function ImportRecordRow({
   return (
     <InfoRow
       title={sourceName}
-      subtitle={`${countText} · ${timeText}`}
+      subtitle={preventUnitWrap(`${countText} · ${timeText}`)}
       accessory={
         <Button
           title="Undo"

@@ -23,7 +23,7 @@ export const ImportStartScreen = observer(function ImportStartScreen(): ReactNod
       <EmptyState
         {...IMPORT_APPEARANCE}
         title="Bring your history with you"
-        message="Export a CSV file from your other app. You see what will be added first, and you can undo it."
+        message="Export a CSV file from your other app. You’ll see a preview first, and you can undo the import."
       />
       <ListCard>
         <InfoRow

@@ -23,7 +23,7 @@ export function RestoreResultScreen({ result }: { result: RestoreResult }): Reac
           message="The notification limit was reached, or a medication is archived. You can review reminders in Settings."
         />
       )}
-      <Footnote text="A backup holds no permissions. On a new phone, allow notifications and health access again." />
+      <Footnote text="Permissions aren’t part of a backup. On a new phone, allow notifications and health access again." />
     </SuccessScreen>
   );
 }

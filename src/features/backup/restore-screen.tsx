@@ -34,7 +34,7 @@ function RestoreStartScreen({ onChooseFile }: { onChooseFile: () => void }): Rea
         <InfoRow
           icon={ShieldCheck}
           title="Nothing is deleted"
-          subtitle="It joins what’s already on this phone."
+          subtitle="The backup is added to your journal."
         />
       </ListCard>
     </StackScreen>

@@ -12,7 +12,7 @@ export function CheckInPrompt(): ReactNode {
       <ListRow
         {...KIND_APPEARANCES.dailyCheckIn}
         title="Open the daily check-in"
-        subtitle="A symptom counts only on days you rate it. A check-in adds the days without it."
+        subtitle="It records symptom-free days too, so there’s more to compare."
         onPress={() => openNewEntry('dailyCheckIn')}
       />
     </ListCard>

@@ -34,12 +34,12 @@ const METHOD_TOPICS = [
   {
     icon: Ruler,
     title: 'The likely range',
-    text: 'The bars are plain averages. The range below them is how large the difference probably is, with the same allowances.',
+    text: 'The bars are plain averages. The range below them shows how large the difference probably is, after allowing for weekends, slow changes and runs of hard days.',
   },
   {
     icon: CalendarDays,
     title: 'Gaps are fine',
-    text: 'A day you didn’t log, or a symptom you didn’t rate, is left out and never counted as zero. Today joins in once it’s over.',
+    text: 'A day you didn’t log, or a symptom you didn’t rate, is left out and never counted as zero. Today is counted once it’s over.',
   },
   {
     icon: Tag,

@@ -8,6 +8,7 @@ import { PatternHeading } from './pattern-heading';
 import { SERIES_APPEARANCES } from './series-appearances';
 import type { FormattedGroup, FormattedPattern } from '../../domain/insights/format-pattern';
 import { formatCount } from '../../domain/locale/format-number';
+import { preventUnitWrap } from '../../domain/locale/prevent-wrap';
 import { Card } from '../../ui/card';
 import type { ColorName } from '../../ui/colors';
 import { Divider } from '../../ui/divider';
@@ -30,7 +31,7 @@ function GroupBar({ group, color }: { group: FormattedGroup; color: ColorName })
     >
       <View style={!isStacked && styles.row}>
         <Text variant="secondary" color="textSecondary" style={!isStacked && styles.rowText}>
-          {group.label} · {dayCountText}
+          {preventUnitWrap(`${group.label} · ${dayCountText}`)}
         </Text>
         <MeanText meanText={group.meanText} unitText={group.unitText} />
       </View>

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { DayEntriesCard } from '../../components/day-entries-card';
 import { formatRelativeDate } from '../../domain/locale/format-date';
 import { formatCount } from '../../domain/locale/format-number';
+import { preventUnitWrap } from '../../domain/locale/prevent-wrap';
 import { addDays, type LocalDate } from '../../domain/time/local-date';
 import { useStores } from '../../stores/store-context';
 import { Card } from '../../ui/card';
@@ -36,7 +37,7 @@ const DayEntries = observer(function DayEntries({
         style={styles.title}
       >
         {title}
-        {stepTotal && ` · ${formatCount(stepTotal.stepCount, 'step')}`}
+        {stepTotal && ` · ${preventUnitWrap(formatCount(stepTotal.stepCount, 'step'))}`}
       </Text>
       {entries.length > 0 ? (
         <DayEntriesCard entries={entries} />

@@ -8,6 +8,7 @@ import { PatternDay } from './pattern-day';
 import { PatternHeading } from './pattern-heading';
 import type { FormattedPattern } from '../../domain/insights/format-pattern';
 import { formatCount } from '../../domain/locale/format-number';
+import { preventUnitWrap } from '../../domain/locale/prevent-wrap';
 import { Card } from '../../ui/card';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { EmptyState } from '../../ui/empty-state';
@@ -27,7 +28,7 @@ function PatternDays({ pattern }: { pattern: FormattedPattern }): ReactNode {
         <View role="radiogroup" aria-label="Days to show">
           <ChoiceChips
             options={GROUP_FIELDS}
-            getTitle={(field) => pattern[field].label}
+            getTitle={(field) => preventUnitWrap(pattern[field].label)}
             value={groupField}
             onSelect={setGroupField}
           />

@@ -47,7 +47,7 @@ export function PatternList({ analysis }: { analysis: PatternAnalysis }): ReactN
       ))}
       <ListCard>
         <ListRow
-          icon={Minus}
+          icon={factorNames.length > 0 ? Minus : Search}
           tone="note"
           title={factorNames.length > 0 ? NO_PATTERN_TITLE : 'What was compared'}
           subtitle={formatNameList(factorNames, MAX_ROW_NAME_COUNT)}

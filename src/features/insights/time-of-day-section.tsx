@@ -11,6 +11,7 @@ import {
   type SymptomCounts,
 } from '../../domain/insights/symptom-counts';
 import { formatTime } from '../../domain/locale/format-date';
+import { preventUnitWrap } from '../../domain/locale/prevent-wrap';
 import { useStores } from '../../stores/store-context';
 import { Columns } from '../../ui/columns';
 import { Footnote } from '../../ui/footnote';
@@ -95,7 +96,9 @@ export const TimeOfDaySection = observer(function TimeOfDaySection({
           <TimeOfDayRow key={counts.symptomId} counts={counts} />
         ))}
       </ListCard>
-      <Footnote text={`Counts symptom entries: ${formatNameList(startTexts)}.`} />
+      <Footnote
+        text={`Counts symptom entries: ${formatNameList(startTexts.map(preventUnitWrap))}.`}
+      />
     </>
   );
 });

@@ -1,5 +1,5 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ReportChart } from './report-chart';
@@ -10,7 +10,9 @@ import { SECTION_TITLES, type Report } from '../../domain/report/report';
 import { formatChartLegend, listChartCaptions } from '../../domain/report/report-charts';
 import { renderTrendChartSvg } from '../../domain/report/svg/trend-chart-svg';
 import { Disclosure } from '../../ui/disclosure';
+import { Divider } from '../../ui/divider';
 import { Footnote } from '../../ui/footnote';
+import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 
 const CHART_HEIGHT = 130;
@@ -23,16 +25,19 @@ export function ChartsCard({ report }: { report: Report }): ReactNode {
       <Disclosure title={`${formatCount(charts.length, 'chart')} in the PDF`}>
         <Footnote text={formatChartLegend(range)} />
         {charts.map((chart, index) => (
-          <View key={index} style={styles.chart}>
-            <TextBlock
-              title={`${chart.title} · ${chart.axisLabel}`}
-              lines={listChartCaptions(chart, locale)}
-            />
-            <ReportChart
-              height={CHART_HEIGHT}
-              renderSvg={(style) => renderTrendChartSvg(chart, style, locale)}
-            />
-          </View>
+          <Fragment key={index}>
+            <Divider />
+            <View>
+              <TextBlock title={chart.title} lines={listChartCaptions(chart, locale)} />
+              <Text aria-hidden variant="compact" color="textSecondary" style={styles.axisLabel}>
+                {chart.axisLabel}
+              </Text>
+              <ReportChart
+                height={CHART_HEIGHT}
+                renderSvg={(style) => renderTrendChartSvg(chart, style, locale)}
+              />
+            </View>
+          </Fragment>
         ))}
       </Disclosure>
     </SectionCard>
@@ -40,5 +45,5 @@ export function ChartsCard({ report }: { report: Report }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: spacing.xs },
+  axisLabel: { alignSelf: 'flex-end', marginTop: spacing.xs },
 });

@@ -10,6 +10,7 @@ import type { Entry } from '../../domain/entries/entry';
 import type { FormatContext } from '../../domain/entries/entry-text';
 import { formatEntry } from '../../domain/entries/format-entry';
 import { formatTime } from '../../domain/locale/format-date';
+import { preventDateWrap } from '../../domain/locale/prevent-wrap';
 import { DAILY_SUMMARY_LEGEND } from '../../domain/report/daily-section';
 import {
   SECTION_TITLES,
@@ -17,7 +18,7 @@ import {
   type Report,
   type WeekTable,
 } from '../../domain/report/report';
-import { listRowLines } from '../../domain/report/report-table';
+import { formatLabelledValues, formatRowDetails } from '../../domain/report/report-table';
 import { getLocalTime } from '../../domain/time/zoned-timestamp';
 import { Disclosure } from '../../ui/disclosure';
 import { InfoRow, ListRow } from '../../ui/list-row';
@@ -40,7 +41,10 @@ interface DaySummaryProps {
 function DaySummary({ week, row, context }: DaySummaryProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const { entries } = row.day;
-  const subtitle = listRowLines(week, row).join('\n');
+  const valueLines = week.valueColumns.map((column, index) =>
+    formatLabelledValues([column], [row.values[index] ?? '']),
+  );
+  const subtitle = [...valueLines, formatRowDetails(week, row)].filter(Boolean).join('\n');
   if (entries.length === 0) return <InfoRow title={row.title} subtitle={subtitle} />;
   return (
     <>
@@ -65,11 +69,11 @@ export function DailySummariesCard({ report }: { report: Report }): ReactNode {
       {...TOPIC_APPEARANCES.days}
     >
       <Text variant="secondary" color="textSecondary">
-        The CSV file also lists every entry with its time. Open a day to see them.
+        Open a day to see its entries. The CSV file lists every entry with its time.
       </Text>
       <View>
         {report.weeks.map((week) => (
-          <Disclosure key={week.title} title={week.title}>
+          <Disclosure key={week.title} title={preventDateWrap(week.title)}>
             <View>
               {week.rows.map((row) => (
                 <DaySummary key={row.day.date} week={week} row={row} context={report.context} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { preventDateWrap, preventUnitWrap } from '../../domain/locale/prevent-wrap';
 import type { Report } from '../../domain/report/report';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
@@ -15,10 +16,10 @@ export function OverviewCard({ report }: { report: Report }): ReactNode {
       <View>
         {report.patientName !== '' && <Text weight="semibold">{report.patientName}</Text>}
         <Text role="heading" variant="section">
-          {report.rangeText}
+          {preventDateWrap(report.rangeText)}
         </Text>
         <Text variant="secondary" color="textSecondary">
-          {report.loggedDaysText}
+          {preventUnitWrap(report.loggedDaysText)}
         </Text>
       </View>
       {report.keyFigures.length > 0 && (

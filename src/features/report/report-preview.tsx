@@ -28,7 +28,7 @@ export const ReportPreview = observer(function ReportPreview({
         <ReportSections report={report} />
       ) : (
         <Card>
-          <LoadingIndicator label="Preparing your report" />
+          <LoadingIndicator label="Preparing your report…" />
         </Card>
       )}
     </>

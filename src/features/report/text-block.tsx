@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { preventUnitWrap } from '../../domain/locale/prevent-wrap';
 import { Text } from '../../ui/text';
 
 /** A title above secondary lines, read as one element. Empty lines are left out. */
@@ -10,7 +11,7 @@ export function TextBlock({ title, lines }: { title: string; lines: string[] }):
       <Text variant="control">{title}</Text>
       {lines.filter(Boolean).map((line, index) => (
         <Text key={index} variant="secondary" color="textSecondary">
-          {line}
+          {preventUnitWrap(line)}
         </Text>
       ))}
     </View>
