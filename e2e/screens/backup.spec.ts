@@ -88,7 +88,8 @@ defineScreenState('restore-done', RESTORE, async (app) => {
 defineScreenState('restore-reminder-limit', RESTORE, async (app) => {
   const times = Array.from({ length: 12 }, (_, index) => `${10 + index}:00`);
   const reminder = { ...BACKUP_FIXTURE.reminders[0], times, weekdays: [0, 1, 2, 3, 4, 5] };
-  await chooseFile(app, JSON.stringify({ ...BACKUP_FIXTURE, reminders: [reminder] }));
+  const settings = { ...BACKUP_FIXTURE.settings, theme: 'system' };
+  await chooseFile(app, JSON.stringify({ ...BACKUP_FIXTURE, settings, reminders: [reminder] }));
   await app.pressButton('Restore this backup');
 });
 defineScreenState('restore-no-entries', RESTORE, (app) =>

@@ -23,7 +23,10 @@ defineScreenState('trends-7-days', SAMPLE_TRENDS, (app) => app.selectRadio('7 da
 defineScreenState('trends-30-days', SAMPLE_TRENDS, (app) =>
   app.getControl('img', /^Heart rate chart/).click(),
 );
-defineScreenState('trends-90-days', SAMPLE_TRENDS, (app) => app.selectRadio('90 days'));
+defineScreenState('trends-90-days', SAMPLE_TRENDS, async (app) => {
+  await app.selectRadio('90 days');
+  await app.getControl('img', /^Heart rate chart, Oct 12/).waitFor();
+});
 
 defineScreenState('trends-activity-and-imported', SAMPLE_TRENDS, async (app) => {
   const heading = app.getControl('heading', 'Exercise');
