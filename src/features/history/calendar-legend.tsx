@@ -8,6 +8,7 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { useIsStackedLayout } from '../../ui/use-is-stacked-layout';
 
 const EXAMPLE_STATUSES: Record<string, DayStatus[]> = {
   'Worst symptom': [
@@ -43,11 +44,12 @@ function DaySwatch(status: DayStatus): ReactNode {
   );
 }
 
-/** Hidden from screen readers, because the label of each day says the same in words. */
+/** Hidden from screen readers, because the label of each day contains the same information. */
 export function CalendarLegend(): ReactNode {
+  const groupStyle = useIsStackedLayout() ? styles.column : styles.row;
   return (
     <View aria-hidden style={styles.legend}>
-      <View style={styles.row}>
+      <View style={groupStyle}>
         {Object.entries(EXAMPLE_STATUSES).map(([label, statuses]) => (
           <LegendItem key={label} label={label}>
             {statuses.map((status, index) => (
@@ -56,7 +58,7 @@ export function CalendarLegend(): ReactNode {
           </LegendItem>
         ))}
       </View>
-      <View style={styles.row}>
+      <View style={groupStyle}>
         {DAY_MARKERS.map((marker) => (
           <LegendItem key={marker} label={DAY_MARKER_LABELS[marker]}>
             <Icon icon={DAY_MARKER_APPEARANCES[marker].icon} size={16} />
@@ -76,6 +78,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.sm,
   },
+  column: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   label: { flexShrink: 1 },
   swatch: {

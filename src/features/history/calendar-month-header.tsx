@@ -47,5 +47,5 @@ export const CalendarMonthHeader = observer(function CalendarMonthHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  title: { flex: 1 },
+  title: { flex: 1, marginHorizontal: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { compareStructural } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { FilterDropdown, FilterOption } from './filter-dropdown';
 import { DateRangeFields } from '../../components/date-range-fields';
@@ -42,20 +43,23 @@ export const DateFilter = observer(function DateFilter(): ReactNode {
       selectedTitle={dateRange && formatDateRange(dateRange, device.today, device.locale)}
     >
       <ChipRow>
-        <FilterOption
-          title="Any date"
-          isSelected={!dateRange}
-          onSelect={() => history.updateFilter({ dateRange: undefined })}
-        />
+        <View style={styles.presetCell}>
+          <FilterOption
+            title="Any date"
+            isSelected={!dateRange}
+            onSelect={() => history.updateFilter({ dateRange: undefined })}
+          />
+        </View>
         {PRESET_DAY_COUNTS.map((dayCount) => {
           const presetRange = createTrailingRange(device.today, dayCount);
           return (
-            <FilterOption
-              key={dayCount}
-              title={`Last ${dayCount} days`}
-              isSelected={compareStructural(presetRange, dateRange)}
-              onSelect={() => history.updateFilter({ dateRange: presetRange })}
-            />
+            <View key={dayCount} style={styles.presetCell}>
+              <FilterOption
+                title={`Last ${dayCount} days`}
+                isSelected={compareStructural(presetRange, dateRange)}
+                onSelect={() => history.updateFilter({ dateRange: presetRange })}
+              />
+            </View>
           );
         })}
       </ChipRow>
@@ -64,4 +68,9 @@ export const DateFilter = observer(function DateFilter(): ReactNode {
       />
     </FilterDropdown>
   );
+});
+
+const styles = StyleSheet.create({
+  // `minWidth` limits a row to two cells.
+  presetCell: { flexGrow: 1, minWidth: '45%' },
 });

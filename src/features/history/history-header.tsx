@@ -68,7 +68,7 @@ export const HistoryHeader = observer(function HistoryHeader(): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingBottom: spacing.xs },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
   titleAndSearch: { gap: spacing.md, paddingHorizontal: spacing.lg },
   filters: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

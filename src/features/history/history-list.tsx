@@ -71,6 +71,6 @@ export function HistoryList(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xxl },
-  dayHeader: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+  dayHeader: { paddingVertical: spacing.md },
 });
