@@ -48,7 +48,7 @@ export const HealthStep = observer(function HealthStep({
         <InfoRow
           {...KIND_APPEARANCES.vitals}
           title="Everything in one place"
-          subtitle={`Adds the heart rate and blood pressure you log to ${name}.`}
+          subtitle={`Saves your heart rate and blood pressure readings to ${name}.`}
         />
       </View>
     </OnboardingStep>

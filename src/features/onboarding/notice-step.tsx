@@ -11,7 +11,7 @@ export function NoticeStep({ progressText, onContinue }: StepProps): ReactNode {
   return (
     <OnboardingStep
       illustration={<PulseIllustration width={272} />}
-      title={'A journal for days when\u00a0energy is short'}
+      title={'A journal for\u00a0days when\u00a0energy is\u00a0short'}
       message="Symptoms, vitals and standing tests in seconds, ready for your next visit."
       progressText={progressText}
       actions={<Button title="I understand" onPress={onContinue} />}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RestoreLink } from './restore-link';
+import { Divider } from '../../ui/divider';
 import { ScreenFrame } from '../../ui/screen/screen-frame';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
@@ -43,6 +44,7 @@ export function OnboardingStep({
         {children}
         {isStacked && <RestoreLink />}
       </ScrollView>
+      {isStacked && <Divider />}
       <View style={[styles.footer, { paddingBottom }]}>
         <Text variant="compact" weight="regular" color="textSecondary" isCentered>
           {progressText}

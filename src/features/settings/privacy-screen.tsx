@@ -33,7 +33,7 @@ export function PrivacyScreen(): ReactNode {
         <InfoRow
           {...HEALTH_APPEARANCE}
           title="Health data, if you connect it"
-          subtitle="Resting heart rate, HRV, VO₂ max, ECG results, workouts and steps are copied in to show beside your symptoms."
+          subtitle="Resting heart rate, HRV, VO₂ max, ECG results, workouts and steps are copied to your journal."
         />
         <InfoRow
           icon={UserX}
