@@ -25,7 +25,7 @@ export function ValueText({ value, unit, variant = 'value', color }: ValueTextPr
           maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
           style={{ lineHeight: undefined }}
         >
-          {' '}
+          {value !== '' && ' '}
           {unit}
         </Text>
       )}

@@ -7,7 +7,7 @@ import { IconButton } from '../../ui/icon-button';
 
 interface AddItemButtonProps {
   label: string;
-  /** Shows `label` as text, for a picker that has no items to explain a bare plus sign. */
+  /** Renders `label` as text beside the plus icon. */
   isLabelVisible?: boolean;
   tone?: Tone;
   renderSheet: (onClosed: () => void) => ReactNode;
