@@ -9,6 +9,7 @@ import { LaunchErrorScreen } from './launch-error-screen';
 import { ToastHost } from './toast-host';
 import type { RootStore } from '../../stores/root-store';
 import { RootStoreContext, useAppStore } from '../../stores/store-context';
+import { FooterHeightProvider } from '../../ui/screen/footer-height';
 import { SelectionFeedbackContext } from '../../ui/selection-feedback';
 import { SheetHost } from '../../ui/sheet/sheet-host';
 import { useAppFonts } from '../../ui/use-app-fonts';
@@ -20,8 +21,10 @@ function StoreScope({ stores, children }: PropsWithChildren<{ stores: RootStore 
   return (
     <RootStoreContext value={stores}>
       <SelectionFeedbackContext value={playSelectionHaptic}>
-        <SheetHost onSheetOpen={hideToast}>{children}</SheetHost>
-        <ToastHost />
+        <FooterHeightProvider>
+          <SheetHost onSheetOpen={hideToast}>{children}</SheetHost>
+          <ToastHost />
+        </FooterHeightProvider>
       </SelectionFeedbackContext>
     </RootStoreContext>
   );

@@ -9,6 +9,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useStores } from '../../stores/store-context';
 import { announceMessage } from '../../ui/announce-message';
+import { useFooterHeight } from '../../ui/screen/footer-height';
 import { ToastView } from '../../ui/toast-view';
 import { ANIMATION_DURATION_MS, BOTTOM_BAR_CLEARANCE, spacing } from '../../ui/tokens';
 
@@ -32,7 +33,8 @@ const TOAST_CONFIG: ToastConfig = { current: () => <CurrentToast /> };
 /** Presents and announces `feedback.toast`. FeedbackStore decides when it expires. */
 export const ToastHost = observer(function ToastHost(): ReactNode {
   const { toast } = useStores().feedback;
-  const bottomOffset = Math.max(useSafeAreaInsets().bottom, spacing.lg) + BOTTOM_BAR_CLEARANCE;
+  const tabBarOffset = Math.max(useSafeAreaInsets().bottom, spacing.lg) + BOTTOM_BAR_CLEARANCE;
+  const bottomOffset = Math.max(tabBarOffset, useFooterHeight() + spacing.xs);
   const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
 
   useEffect(() => {

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollContent } from '../scroll-target';
 import { useTheme } from '../theme';
 import { spacing } from '../tokens';
+import { useFooterRegistration } from './footer-height';
 import { ScreenFrame } from './screen-frame';
 import { StackHeader, type StackHeaderProps } from './stack-header';
 
@@ -27,6 +28,7 @@ export function StackScreen({ footer, children, ...headerProps }: StackScreenPro
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const hasFooter = Boolean(footer);
+  useFooterRegistration(hasFooter ? footerHeight : 0);
   return (
     <ScreenFrame>
       <StackHeader {...headerProps} />
