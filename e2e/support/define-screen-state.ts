@@ -6,7 +6,7 @@ import { listAxeViolations } from './list-axe-violations';
 
 const ANIMATION_SETTLE_MS = 500;
 const SCROLL_SETTLE_MS = 150;
-const MAX_SCROLL_PAGE_COUNT = 6;
+const MAX_SCROLL_PAGE_COUNT = Number(process.env.MAX_SCROLL_PAGE_COUNT ?? 6);
 
 /** Scrolls the frontmost vertical scroll view by most of its height. Returns false at its end. */
 function scrollOnePage(page: Page): Promise<boolean> {

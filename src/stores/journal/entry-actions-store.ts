@@ -8,6 +8,12 @@ import type { RootStore } from '../root-store';
 export type EntryDraft = EntryFields<Entry> &
   Partial<Pick<EntryBase, 'id' | 'occurredAt' | 'note'>>;
 
+/** "Symptom deleted" alone could mean the item in the user's list. */
+function formatEntryNoun({ kind }: Entry): string {
+  const label = ENTRY_KIND_LABELS[kind];
+  return kind === 'symptom' || kind === 'medication' ? `${label} entry` : label;
+}
+
 /** The user's add, edit and delete operations, each with its toast and undo. */
 export class EntryActionsStore {
   constructor(
@@ -71,7 +77,7 @@ export class EntryActionsStore {
     });
     if (!isConfirmed || !feedback.attemptWrite(() => journal.deleteEntry(entry))) return false;
 
-    const kindLabel = ENTRY_KIND_LABELS[entry.kind];
+    const kindLabel = formatEntryNoun(entry);
     feedback.showToast({
       type: 'deletion',
       text: `${kindLabel} deleted`,
