@@ -1,7 +1,7 @@
 import { FakeState } from './fake-state';
-import type { FilePickerService, PickedFile } from '../../src/services/file-picker-service';
+import type { FilePickerService, SelectedFile } from '../../src/services/file-picker-service';
 
-type SelectableFile = Omit<PickedFile, 'deleteCopy'>;
+type SelectableFile = Omit<SelectedFile, 'deleteCopy'>;
 
 export function createTextFile(name: string, text: string): SelectableFile {
   return {
@@ -14,9 +14,9 @@ export function createTextFile(name: string, text: string): SelectableFile {
 export class FakeFilePickerService implements FilePickerService {
   readonly state = new FakeState({ isOpen: false });
   readonly copiedFileNames = new Set<string>();
-  private resolveRequest: ((file: PickedFile | undefined) => void) | undefined;
+  private resolveRequest: ((file: SelectedFile | undefined) => void) | undefined;
 
-  pickFile(): Promise<PickedFile | undefined> {
+  pickFile(): Promise<SelectedFile | undefined> {
     // expo-document-picker rejects a second request while its picker is open.
     if (this.state.value.isOpen) return Promise.reject(new Error('The picker is already open'));
     this.state.updateValue({ isOpen: true });
@@ -34,7 +34,7 @@ export class FakeFilePickerService implements FilePickerService {
     this.closePicker(undefined);
   }
 
-  private closePicker(file: PickedFile | undefined): void {
+  private closePicker(file: SelectedFile | undefined): void {
     if (!this.state.value.isOpen) throw new Error('The picker is not open');
     this.state.updateValue({ isOpen: false });
     this.resolveRequest?.(file);

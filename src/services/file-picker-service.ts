@@ -1,5 +1,5 @@
 /** The app's temporary copy of a file that the user selected. */
-export interface PickedFile {
+export interface SelectedFile {
   name: string;
   sizeBytes: number;
   readText: () => Promise<string>;
@@ -9,5 +9,5 @@ export interface PickedFile {
 
 export interface FilePickerService {
   /** Shows the system file picker. Cancelling it resolves to undefined. */
-  pickFile: () => Promise<PickedFile | undefined>;
+  pickFile: () => Promise<SelectedFile | undefined>;
 }

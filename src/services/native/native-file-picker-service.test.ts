@@ -24,26 +24,26 @@ test('resolves to undefined when the picker is cancelled', async () => {
 test('reports the name and size without reading the file', async () => {
   const file = mockPickedDocument();
 
-  const pickedFile = await nativeFilePickerService.pickFile();
+  const selectedFile = await nativeFilePickerService.pickFile();
 
-  expect(pickedFile).toMatchObject({ name: 'readings.csv', sizeBytes: 2048 });
+  expect(selectedFile).toMatchObject({ name: 'readings.csv', sizeBytes: 2048 });
   expect(file.text).not.toHaveBeenCalled();
 });
 
 test('reads the text at the URI that the picker returned', async () => {
   mockPickedDocument();
 
-  const pickedFile = await nativeFilePickerService.pickFile();
+  const selectedFile = await nativeFilePickerService.pickFile();
 
-  expect(await pickedFile.readText()).toBe('Date,Pulse');
+  expect(await selectedFile.readText()).toBe('Date,Pulse');
   expect(File).toHaveBeenLastCalledWith(PICKED_DOCUMENT_RESULT.assets[0].uri);
 });
 
 test('deletes the copy', async () => {
   const file = mockPickedDocument();
-  const pickedFile = await nativeFilePickerService.pickFile();
+  const selectedFile = await nativeFilePickerService.pickFile();
 
-  pickedFile.deleteCopy();
+  selectedFile.deleteCopy();
 
   expect(file.delete).toHaveBeenCalledTimes(1);
 });

@@ -1,7 +1,7 @@
 import { action, makeObservable, observableRef, runInAction } from 'mobx';
 
 import type { Task } from '../../domain/tasks/task';
-import type { PickedFile } from '../../services/file-picker-service';
+import type { SelectedFile } from '../../services/file-picker-service';
 import type { RootStore } from '../root-store';
 import { yieldToEventLoop } from '../yield-to-event-loop';
 
@@ -122,7 +122,7 @@ export class OperationStore<Outcome extends { status: string }> {
   }
 
   /** Ignores a second tap, because the system picker rejects a request while it is open. */
-  private async pickFile(): Promise<PickedFile | undefined> {
+  private async pickFile(): Promise<SelectedFile | undefined> {
     if (this.isPickerOpen) return undefined;
     this.isPickerOpen = true;
     try {
@@ -133,7 +133,7 @@ export class OperationStore<Outcome extends { status: string }> {
   }
 
   /** A failure does not stop the operation: the system eventually clears temporary files. */
-  private deleteCopy(file: PickedFile): void {
+  private deleteCopy(file: SelectedFile): void {
     try {
       file.deleteCopy();
     } catch (error) {
